@@ -1,0 +1,4 @@
+// Every property test draws the same cases on every run.
+import { configureGlobal } from 'fast-check';
+
+configureGlobal({ seed: 1903 });
