@@ -1,0 +1,10 @@
+// What a code is to its airport, as the `code` table stores it. The lower the number, the stronger the claim.
+export const CODE_KIND = {
+  key: 0,
+  iata: 1,
+  /** Another four-character code that the airport may report under. */
+  station: 2,
+  local: 3,
+  /** A former code or a city's code, such as LON, found among the airport's keywords. */
+  keyword: 4,
+} as const;

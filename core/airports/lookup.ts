@@ -1,0 +1,46 @@
+// Finds airports by their codes.
+import type { SqlDatabase } from '../storage/sql';
+import { CODE_KIND } from './codeKinds';
+import { AIRPORT_COLUMNS, type AirportRow, SITE_COLUMNS, type SiteRow, toAirport, toSite } from './rows';
+import type { Airport, WeatherSite } from './types';
+
+/** The airport with the strongest claim to a code, typed in any case or spacing. */
+export async function findAirport(db: SqlDatabase, code: string): Promise<Airport | null> {
+  const [row] = await db.all<AirportRow>(
+    `SELECT ${AIRPORT_COLUMNS} FROM code JOIN airport USING (rank) WHERE code = ? ORDER BY kind, rank LIMIT 1`,
+    [code.replace(/\s/g, '').toUpperCase()],
+  );
+  return row ? toAirport(row) : null;
+}
+
+/** The codes go in as one JSON parameter, so that any number of them make one round trip. */
+function rowsByCode<Row>(
+  db: SqlDatabase,
+  columns: string,
+  codes: readonly string[],
+): Promise<(Row & { asked: string })[]> {
+  return db.all(
+    `SELECT asked.value AS asked, ${columns} FROM json_each(?) AS asked
+     JOIN airport ON airport.rank = (
+       SELECT rank FROM code WHERE code = asked.value AND kind IN (${CODE_KIND.key}, ${CODE_KIND.station}))`,
+    [JSON.stringify(codes)],
+  );
+}
+
+/** Keyed by the code asked. A former ident resolves too, so a favourite survives a change of code. */
+export async function airportsByStationCode(
+  db: SqlDatabase,
+  codes: readonly string[],
+): Promise<Map<string, Airport>> {
+  const rows = await rowsByCode<AirportRow>(db, AIRPORT_COLUMNS, codes);
+  return new Map(rows.map(({ asked, ...row }) => [asked, toAirport(row)]));
+}
+
+/** The same for thousands of codes, with no more of each airport than its weather needs. */
+export async function sitesByStationCode(
+  db: SqlDatabase,
+  codes: readonly string[],
+): Promise<Map<string, WeatherSite>> {
+  const rows = await rowsByCode<SiteRow>(db, SITE_COLUMNS, codes);
+  return new Map(rows.map(({ asked, ...row }) => [asked, toSite(row)]));
+}

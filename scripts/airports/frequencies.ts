@@ -1,0 +1,56 @@
+// Turns an airport's frequency rows, whose kinds are spelt in hundreds of ways, into a pilot's list.
+import { sortBy, uniqBy } from 'es-toolkit';
+import { type Frequency, FREQUENCY_KIND_NAMES, type FrequencyKind } from '../../core/airports/types';
+import type { SourceRow } from './source';
+
+// Values outside the air bands are kilohertz or slips, and rescaling them would be a guess.
+const LOWEST_MHZ = 108;
+const BEYOND_MHZ = 400;
+
+/** The first kind with a matching word wins. */
+const SPELLINGS = Object.entries({
+  NAV: 'ILS|VOR|VORTAC|DME|NDB|LOC|VOT',
+  ATIS: 'D?ATIS',
+  AWOS: 'AWOS|ASOS|AWIS|AWIB|AWSS|LWIS|WXAS',
+  TWR: 'TWR|TOWER|TORRE|TOUR|TURM',
+  RADIO: 'A G|AIR GROUND',
+  GND: 'GND|GROUND|GRND?|GRD|GNDC|GMC|SMC|GCCD',
+  DEL: 'CLD|DEL|DELIVERY|CLNC|CLEARANCE|CLR|DLV',
+  APRON: 'APRON|APN|RMP|RAMP',
+  AFIS: 'AFIS|AAS',
+  CTAF: 'CTAF|ATF|MF|MBZ|TIBA|TFC|TRFC|TRAFFIC|MULT|MULTICOM|SAFETY ?COMM?|A A|AIR TO AIR|AUTO ?INFO(RMATION)?',
+  UNICOM: 'UNIC|UNICOM',
+  'APP/DEP': 'A D|(APP|ARR) DEP',
+  APP: 'APP|APPR|APPROACH|APCH|ARR|ARRIVALS?|DIR|DIRECTOR|TCA|TMA|TML|TERMINAL',
+  DEP: 'DEP|DEPT|DEPARTURES?',
+  RADAR: 'RDR|RADAR|GCA|PAR|LARS',
+  CTR: 'CNTR|CTR|CEN|CENTRE|CENTER|ACC|ARTCC?|AREA (CONTROL|CTRL)',
+  INFO: 'INFO?|INFORMATION|FIS|FIC|FIA|R?FSS|RCO',
+  OPS: 'OPS|OPERATIONS|POST|PTD',
+})
+  .concat([['RADIO', 'RDO|RADIO']])
+  .map(([kind, words]) => ({ kind: kind as FrequencyKind, pattern: new RegExp(`\\b(${words})\\b`) }));
+
+const KINDS = Object.keys(FREQUENCY_KIND_NAMES);
+
+function kindIn(text: string): FrequencyKind | undefined {
+  const words = text.toUpperCase().replace(/[^A-Z]+/g, ' ');
+  return SPELLINGS.find(({ pattern }) => pattern.test(words))?.kind;
+}
+
+export function toFrequencies(rows: readonly SourceRow<'airport-frequencies.csv'>[]): Frequency[] {
+  const frequencies = rows
+    .map(({ type, description, frequency_mhz }): Frequency => {
+      const kind = kindIn(type) ?? kindIn(description) ?? 'OTHER';
+      return { kind, label: description || type || FREQUENCY_KIND_NAMES[kind], mhz: Number(frequency_mhz) };
+    })
+    .filter(({ mhz }) => mhz >= LOWEST_MHZ && mhz < BEYOND_MHZ);
+  // Of repeats, the one with the fullest label stays.
+  const ordered = sortBy(frequencies, [
+    ({ kind }) => KINDS.indexOf(kind),
+    'mhz',
+    ({ label }) => -label.length,
+    'label',
+  ]);
+  return uniqBy(ordered, ({ kind, mhz }) => `${kind} ${mhz}`);
+}
