@@ -62,12 +62,16 @@ export interface MetarReport extends Conditions {
   fetchedAt: number;
 }
 
+/** Which elements a forecast period gives itself. An FM period gives them all, if only by leaving them out. */
+export type StatedElements = Record<'wind' | 'visibility' | 'sky' | 'weather', boolean>;
+
 /** A forecast period, filled in with what it inherits from the prevailing conditions. */
 export interface TafPeriod extends Conditions {
   change: 'FM' | 'BECMG' | 'TEMPO' | 'PROB';
   from: number;
   to: number;
   probability: number | null;
+  stated: StatedElements;
   category: Category;
 }
 

@@ -1,0 +1,31 @@
+// Reads the groups that say when, and how likely: 221150Z, 2212/2318, FM221500, PROB30.
+import type { DayTime, Group } from './types';
+
+const TIME = /^(\d\d)(\d\d)(\d\d)Z$/;
+const WINDOW = /^(\d\d)(\d\d)\/(\d\d)(\d\d)$/;
+const FROM = /^FM(\d\d)?(\d\d)(\d\d)Z?$/;
+const PROBABILITY = /^PROB0?(\d\d)$/;
+
+function dayTime(day: string | undefined, hour: string | undefined, minute = '0'): DayTime {
+  return { day: day ? Number(day) : null, hour: Number(hour), minute: Number(minute) };
+}
+
+export function readTime(token: string): Group | null {
+  const match = TIME.exec(token);
+  return match && { kind: 'time', time: dayTime(match[1], match[2], match[3]) };
+}
+
+export function readWindow(token: string): Group | null {
+  const match = WINDOW.exec(token);
+  return match && { kind: 'window', from: dayTime(match[1], match[2]), to: dayTime(match[3], match[4]) };
+}
+
+export function readFrom(token: string): Group | null {
+  const match = FROM.exec(token);
+  return match && { kind: 'from', time: dayTime(match[1], match[2], match[3]) };
+}
+
+export function readProbability(token: string): Group | null {
+  const match = PROBABILITY.exec(token);
+  return match && { kind: 'probability', percent: Number(match[1]) };
+}

@@ -1,0 +1,75 @@
+// Turns a report's text into its heading and a list of groups, for both decoders.
+import { readGroup } from './groups/readGroup';
+import type { DayTime, Group } from './groups/types';
+import { WORDS } from './groups/words';
+import { mend } from './slips';
+
+/** Several times the longest real TAF. Longer text is not read at all. */
+export const MAX_REPORT_LENGTH = 4000;
+
+/** Remarks are not the report, and = closes it. */
+const END = /\s(?:RMK|RKM\b)|=/;
+/** Whole miles and their fraction are one token. */
+const TOKEN = /[MP]?\d \d\/\d\d?SM|[!-~]+/g;
+const ODD_SPACING = /[^!-~]{2,}|[^ -~]/g;
+const STATION = /^(?!\d{4})[A-Z\d]{4}$/;
+
+interface ReportText {
+  station: string | null;
+  /** When it was observed or issued. */
+  time: DayTime | null;
+  /** The words that qualify the whole report, such as AUTO and AMD. */
+  heading: Group['kind'][];
+  body: Group[];
+}
+
+const HEADING_KINDS = new Set<Group['kind']>(['reportType', 'auto', 'corrected', 'amended', 'delayed']);
+
+function tokenise(raw: string): string[] {
+  if (raw.length > MAX_REPORT_LENGTH) return [];
+  const text = raw.toUpperCase();
+  const end = text.search(END);
+  return (end < 0 ? text : text.slice(0, end)).replace(ODD_SPACING, ' ').match(TOKEN) ?? [];
+}
+
+function readGroups(tokens: string[]): Group[] {
+  const groups: Group[] = [];
+  for (let index = 0; index < tokens.length; index++) {
+    const token = tokens[index] ?? '';
+    const group = readGroup(token);
+    if (group) {
+      groups.push(group);
+      continue;
+    }
+    // A stray space leaves half a group on either side: FM 230600, SCT 042, FEW020 CB.
+    const withNext = readGroup(token + (tokens[index + 1] ?? ''));
+    const withPrevious = groups.at(-1)?.kind === 'layer' ? readGroup(tokens[index - 1] + token) : null;
+    if (withPrevious) groups[groups.length - 1] = withPrevious;
+    else if (withNext && withNext.kind !== 'unused') {
+      groups.push(withNext);
+      index++;
+    } else groups.push(...(mend(token) ?? [{ kind: 'unknown', token }]));
+  }
+  return groups;
+}
+
+export function readReport(raw: string): ReportText {
+  const tokens = tokenise(raw);
+  // The station is known by its place, since some codes also spell weather: SASA is Salta.
+  const place = tokens.findIndex((token) => !WORDS.has(token));
+  const station = STATION.test(tokens[place] ?? '') ? (tokens.splice(place, 1)[0] ?? null) : null;
+
+  const report: ReportText = { station, time: null, heading: [], body: [] };
+  let inHeading = true;
+  for (const group of readGroups(tokens)) {
+    // A second heading starts another report, which may be another station's.
+    if (!inHeading && (group.kind === 'time' || group.kind === 'reportType')) break;
+    if (group.kind === 'time') report.time ??= group.time;
+    else if (inHeading && HEADING_KINDS.has(group.kind)) report.heading.push(group.kind);
+    else {
+      inHeading &&= group.kind === 'unknown';
+      report.body.push(group);
+    }
+  }
+  return report;
+}

@@ -1,0 +1,71 @@
+// Turns a TAF's written sections into periods with real times and inherited conditions.
+import { SEVERITY } from '../../category/rules';
+import { inherit } from '../inherit';
+import type { StatedElements, TafPeriod, TafReport } from '../types';
+import { addGroup, elementsOf } from './conditions';
+import { resolveTime } from './resolveTime';
+import type { Section } from './tafSections';
+
+type Validity = Pick<TafReport, 'validFrom' | 'validTo'>;
+
+const ALL_STATED: StatedElements = { wind: true, visibility: true, sky: true, weather: true };
+
+function asWritten(section: Section, { validFrom, validTo }: Validity): TafPeriod {
+  const from = (section.from && resolveTime(section.from, (validFrom + validTo) / 2)) ?? validFrom;
+  const to = (section.to && resolveTime(section.to, from)) ?? validTo;
+  const period: TafPeriod = {
+    change: section.change,
+    from,
+    to: to < from ? Math.max(from, validTo) : to,
+    probability: section.probability,
+    stated: ALL_STATED,
+    windDirDeg: null,
+    windVariable: false,
+    windKt: null,
+    gustKt: null,
+    visibilitySm: null,
+    visibilityBound: 'exact',
+    layers: [],
+    clearSky: null,
+    wx: [],
+    category: 'UNKNOWN',
+  };
+  for (const group of section.groups) addGroup(period, group);
+  if (period.change !== 'FM') {
+    period.stated = elementsOf(period);
+    period.stated.weather ||= section.groups.some(({ kind }) => kind === 'noWeather' || kind === 'cavok');
+  }
+  return period;
+}
+
+/** `timeline` holds the FM and BECMG periods, earliest first. Within a BECMG window the worse side is inherited. */
+function fillTemporary(period: TafPeriod, timeline: TafPeriod[]): TafPeriod {
+  const next = timeline.findIndex(({ from }) => from > period.from);
+  const place = next < 0 ? timeline.length - 1 : Math.max(0, next - 1);
+  const prevailing = timeline[place] ?? period;
+  const filled = inherit(period, prevailing);
+  if (prevailing.change !== 'BECMG' || prevailing.to <= period.from) return filled;
+  const beforeChange = inherit(period, timeline[place - 1] ?? period);
+  return SEVERITY[beforeChange.category] > SEVERITY[filled.category] ? beforeChange : filled;
+}
+
+/** In order of their start, and in written order where they start together. */
+export function tafPeriods(sections: Section[], validity: Validity): TafPeriod[] {
+  const written = sections.map((section) => asWritten(section, validity));
+  const lasting = written.filter(({ change }) => change === 'FM' || change === 'BECMG');
+  const start = ({ from }: TafPeriod): number => Math.max(from, validity.validFrom);
+
+  const filled = new Map<TafPeriod, TafPeriod>();
+  const timeline: TafPeriod[] = [];
+  let fm: TafPeriod | null = null;
+  for (const period of lasting.sort((a, b) => start(a) - start(b))) {
+    const next = inherit(period, timeline.at(-1) ?? period);
+    if (next.change === 'FM') {
+      if (fm) fm.to = Math.max(fm.from, next.from);
+      fm = next;
+    }
+    timeline.push(next);
+    filled.set(period, next);
+  }
+  return written.map((period) => filled.get(period) ?? fillTemporary(period, timeline));
+}
