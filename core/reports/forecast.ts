@@ -2,8 +2,9 @@
 import { ceilingOf } from '../category/ceiling';
 import { comparedVisibilitySm, rate, type Rating } from '../category/rate';
 import { type CategoryRules, SEVERITY } from '../category/rules';
-import { hazardsOf } from './hazards';
-import { inherit } from './inherit';
+import { DAY_MS } from '../time/durations';
+import { type Hazard, hazardsOf } from './hazards';
+import { inherit, isUnsure } from './inherit';
 import type { TafPeriod, TafReport } from './types';
 
 export interface RatedPeriod {
@@ -19,6 +20,8 @@ export interface Forecast {
   temporary: RatedPeriod | null;
   /** One of the other two. */
   worst: RatedPeriod;
+  /** Of everything in force, since a thunderstorm need not be in the period with the worst rating. */
+  hazards: Hazard[];
 }
 
 /** Not knowing ranks below VFR, so that a gap in a forecast never shows as good weather. */
@@ -53,7 +56,11 @@ function latestFm(periods: TafPeriod[], time: number): TafPeriod | null {
 }
 
 /** Every state that may prevail: more than one while a BECMG is under way, or after two have overlapped. */
-function possibleStates(periods: TafPeriod[], fm: TafPeriod, time: number): [TafPeriod, ...TafPeriod[]] {
+function possibleStates(
+  { periods, validFrom }: TafReport,
+  fm: TafPeriod,
+  time: number,
+): [TafPeriod, ...TafPeriod[]] {
   const finished: TafPeriod[] = [];
   const underWay: TafPeriod[] = [];
   let followsFm = false;
@@ -61,9 +68,10 @@ function possibleStates(periods: TafPeriod[], fm: TafPeriod, time: number): [Taf
   for (const period of periods) {
     followsFm ||= period === fm;
     if (period.change !== 'BECMG' || period.from > time) continue;
+    const end = isUnsure(period, validFrom) ? Infinity : period.to;
     // An FM supersedes the changes that came before it.
-    if (period.from < fm.from && !(followsFm && period.to > fm.from)) continue;
-    if (period.to > time) underWay.push(period);
+    if (period.from < fm.from && !(followsFm && end > fm.from)) continue;
+    if (end > time) underWay.push(period);
     else {
       inTurn &&= period.from >= (finished.at(-1)?.to ?? -Infinity);
       finished.push(period);
@@ -83,25 +91,38 @@ function possibleStates(periods: TafPeriod[], fm: TafPeriod, time: number): [Taf
   return states;
 }
 
+function isPassing({ change, from, to }: TafPeriod, time: number, validFrom: number): boolean {
+  if (change === 'FM' || change === 'BECMG') return false;
+  // A window that closed before its TAF began was written with the day before.
+  const slip = to < validFrom ? DAY_MS : 0;
+  return from + slip <= time && time < to + slip;
+}
+
+function hazardsAmong(periods: TafPeriod[]): Hazard[] {
+  const wx: string[] = [];
+  let gustKt = 0;
+  for (const period of periods) {
+    wx.push(...period.wx);
+    gustKt = Math.max(gustKt, period.gustKt ?? 0);
+  }
+  return hazardsOf({ wx, gustKt });
+}
+
 /** Null outside the TAF's validity, which includes its start but not its end, and when it forecasts nothing. */
 export function forecastAt(taf: TafReport, time: number, rules: CategoryRules): Forecast | null {
   if (taf.status !== 'decoded' || time < taf.validFrom || time >= taf.validTo) return null;
   const fm = latestFm(taf.periods, time);
   if (fm === null) return null;
 
-  const states = possibleStates(taf.periods, fm, time);
+  const states = possibleStates(taf, fm, time);
   let prevailing = worseOf(null, states[0], rules);
   for (const state of states.slice(1)) prevailing = worseOf(prevailing, state, rules);
 
   let temporary: RatedPeriod | null = null;
-  for (const period of taf.periods) {
-    if (period.change === 'FM' || period.change === 'BECMG' || time < period.from || time >= period.to)
-      continue;
+  const passing = taf.periods.filter((period) => isPassing(period, time, taf.validFrom));
+  for (const period of passing) {
     for (const state of states) temporary = worseOf(temporary, inherit(period, state), rules);
   }
-  return {
-    prevailing,
-    temporary,
-    worst: temporary && isWorse(temporary, prevailing) ? temporary : prevailing,
-  };
+  const worst = temporary && isWorse(temporary, prevailing) ? temporary : prevailing;
+  return { prevailing, temporary, worst, hazards: hazardsAmong(passing.concat(states)) };
 }

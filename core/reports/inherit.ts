@@ -3,6 +3,11 @@ import { rate } from '../category/rate';
 import { STANDARD_RULES } from '../category/rules';
 import type { Conditions, TafPeriod } from './types';
 
+/** A BECMG that is only probable, or is dated before its TAF, may come about but can never be counted on. */
+export function isUnsure({ change, probability, to }: TafPeriod, validFrom: number): boolean {
+  return change === 'BECMG' && (probability !== null || to <= validFrom);
+}
+
 export function inherit(period: TafPeriod, prevailing: Conditions): TafPeriod {
   const { stated } = period;
   const wind = stated.wind ? period : prevailing;

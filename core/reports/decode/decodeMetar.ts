@@ -8,15 +8,8 @@ import type { Group } from './groups/types';
 import { readReport } from './readReport';
 import { resolveTime } from './resolveTime';
 
-/** What follows one of these is a forecast or a remark. */
-const ENDS_OBSERVATION = new Set<Group['kind']>([
-  'trend',
-  'becoming',
-  'temporary',
-  'from',
-  'probability',
-  'prose',
-]);
+/** What follows one of these is a forecast. */
+const ENDS_OBSERVATION = new Set<Group['kind']>(['trend', 'becoming', 'temporary', 'from', 'probability']);
 
 function observe(report: MetarReport, group: Group): void {
   switch (group.kind) {
@@ -26,18 +19,17 @@ function observe(report: MetarReport, group: Group): void {
       report.dewpointC = group.dewpointC;
       return;
     case 'pressure':
-      report.altimeterHpa ??= group.hpa;
+      // Where both are given, hectopascals need no conversion.
+      if (report.altimeterHpa === null || group.writtenInHpa) report.altimeterHpa = group.hpa;
       return;
     case 'windSector':
       report.windFromDeg ??= group.fromDeg;
       report.windToDeg ??= group.toDeg;
       return;
     case 'visibility':
-      if (
-        report.minVisibilitySm === null &&
-        report.tempC === null &&
-        (group.visibilitySm ?? 0) < (report.visibilitySm ?? 0)
-      ) {
+      // Four digits this late are a pressure or a time that has lost its letter.
+      if (report.tempC !== null || report.altimeterHpa !== null) return;
+      if (report.minVisibilitySm === null && (group.visibilitySm ?? 0) < (report.visibilitySm ?? 0)) {
         report.minVisibilitySm = group.visibilitySm;
         report.minVisibilityDirection = group.direction;
       }

@@ -10,9 +10,10 @@ export const MAX_REPORT_LENGTH = 4000;
 /** Remarks are not the report, and = closes it. */
 const END = /\s(?:RMK|RKM\b)|=/;
 /** Whole miles and their fraction are one token. */
-const TOKEN = /[MP]?\d \d\/\d\d?SM|[!-~]+/g;
+const TOKEN = /[MP]?\d \d\/\d\d?(?:SM|(?= SM))|[!-~]+/g;
 const ODD_SPACING = /[^!-~]{2,}|[^ -~]/g;
-const STATION = /^(?!\d{4})[A-Z\d]{4}$/;
+const STATION = /^(?!\d+(?:[SK]?M)?$)[A-Z\d]{4}$/;
+const TIME_WITHOUT_Z = /^\d{6}$/;
 
 interface ReportText {
   station: string | null;
@@ -53,21 +54,27 @@ function readGroups(tokens: string[]): Group[] {
   return groups;
 }
 
+/** A bulletin that has lost its = runs on into the next station's report. */
+function startsAnother(group: Group, previous: Group | undefined): boolean {
+  if (group.kind === 'reportType') return true;
+  return group.kind === 'time' && previous?.kind === 'unknown' && STATION.test(previous.token);
+}
+
 export function readReport(raw: string): ReportText {
   const tokens = tokenise(raw);
   // The station is known by its place, since some codes also spell weather: SASA is Salta.
   const place = tokens.findIndex((token) => !WORDS.has(token));
   const station = STATION.test(tokens[place] ?? '') ? (tokens.splice(place, 1)[0] ?? null) : null;
+  if (TIME_WITHOUT_Z.test(tokens[place] ?? '')) tokens[place] += 'Z';
 
   const report: ReportText = { station, time: null, heading: [], body: [] };
   let inHeading = true;
   for (const group of readGroups(tokens)) {
-    // A second heading starts another report, which may be another station's.
-    if (!inHeading && (group.kind === 'time' || group.kind === 'reportType')) break;
-    if (group.kind === 'time') report.time ??= group.time;
+    if (inHeading && group.kind === 'time') report.time ??= group.time;
     else if (inHeading && HEADING_KINDS.has(group.kind)) report.heading.push(group.kind);
+    else if (startsAnother(group, report.body[report.body.length - 1])) break;
     else {
-      inHeading &&= group.kind === 'unknown';
+      inHeading &&= group.kind === 'unknown' || group.kind === 'window';
       report.body.push(group);
     }
   }

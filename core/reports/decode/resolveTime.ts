@@ -6,8 +6,6 @@ import type { DayTime } from './groups/types';
 export function resolveTime({ day, hour, minute }: DayTime, reference: number): number | null {
   const sinceMidnight = hour * HOUR_MS + minute * MINUTE_MS;
   if (minute > 59 || sinceMidnight > DAY_MS) return null;
-  const onNearestDay = Math.round((reference - sinceMidnight) / DAY_MS) * DAY_MS + sinceMidnight;
-  if (day === null) return onNearestDay;
 
   const date = new Date(reference);
   if (day === date.getUTCDate()) return Math.floor(reference / DAY_MS) * DAY_MS + sinceMidnight;

@@ -19,13 +19,14 @@ function nearly(word: string): string {
   return `(?:[A-Z]??${word}|${forms.join('|')})`;
 }
 
-const misspelt = (words: string[], followedBy: string): [RegExp, string][] =>
+type Respelling = [slip: RegExp, correction: string];
+
+const misspelt = (words: string[], followedBy: string): Respelling[] =>
   words.map((word) => [new RegExp(`^${nearly(word)}(?=${followedBy})`), word]);
 
-/** Applied in turn, until the token reads. */
-const RESPELLINGS: [RegExp, string][] = [
-  [/O(?=\d)/g, '0'],
-  [/(\d)O/g, '$010'],
+/** The first that makes the token readable is taken. */
+const RESPELLINGS: Respelling[] = [
+  [/O(?=\d)|(?<=\d)O/g, '0'],
   ...misspelt(['TEMPO', 'BECMG', 'CAVOK', 'NOSIG'], '$'),
   ...misspelt(['PROB'], '[34]0$'),
   // The greater cover is tried first.
@@ -33,24 +34,28 @@ const RESPELLINGS: [RegExp, string][] = [
   [/TCU\/CB$|CB\/TCU$/, 'CB'],
   [/^((?:FEW|SCT|BKN|OVC)\d{3})(?:[A-Z]|\/{1,2})$/, '$1'],
   [/(\d{3})TC$/, '$1TCU'],
-  // A height with too few or too many digits cannot be trusted, but the layer is there.
-  [/^(FEW|SCT|BKN|OVC|VV)(?:\d{1,2}|\d{4,5}|\/+)(CB|TCU)?$/, '$1///$2'],
   [/^(\d{3})\/(\d\d(?:G\d\d)?KT)$/, '$1$2'],
   [/^(\w{3}\d\d(?:G\d\d)?)(?:KT[A-Z]|K|T|TK)$/, '$1KT'],
   [/^(\w{3}\d\d(?:G\d\d)?)(?:MP|MS|PS)$/, '$1MPS'],
-  [/^(\d\d0\d\dG\d\d)$/, '$1KT'],
+  [/^[0-3]\d0(?!00)\d\d(?:G\d\d)?$/, '$&KT'],
   ...misspelt(['VRB'], '\\d\\d(?:G\\d\\d)?(?:KT|MPS)$'),
   [/^(?:CALM(?:KT)?|0{3,4}KT|00000)$/, '00000KT'],
   [/^(M?\d\d\/)(?:M?\d|\d{3}|[A-Z])$/, '$1'],
+  [/^\d[05]0$/, '0$&'],
+  [/^(\d{4})-?(\d{4})$/, '$1/$2'],
 ];
 
-function respell(token: string): Group | null {
-  let spelling = token;
-  for (const [slip, correction] of RESPELLINGS) {
-    const corrected = spelling.replace(slip, correction);
-    const group = corrected === spelling ? null : readGroup(corrected);
-    if (group) return group;
-    spelling = corrected;
+/** What can be kept of a group that is past mending: a layer without its height, a gust without its direction. */
+const REMNANTS: Respelling[] = [
+  [/^(FEW|SCT|BKN|OVC|VV).*?(CB|TCU)?$/, '$1///$2'],
+  [/^.*(\d\dG\d\d(?:KT|MPS))$/, '///$1'],
+];
+
+function respell(token: string, respellings: Respelling[]): Group[] | null {
+  for (const [slip, correction] of respellings) {
+    const corrected = token.replace(slip, correction);
+    const group = corrected === token ? null : readGroup(corrected);
+    if (group) return [group];
   }
   return null;
 }
@@ -80,6 +85,5 @@ function unpunctuate(token: string): Group[] | null {
 /** The groups that an unreadable token was meant to be, or null if that is not plain. */
 export function mend(token: string): Group[] | null {
   if (token.length > LONGEST_MENDED) return null;
-  const respelt = respell(token);
-  return respelt ? [respelt] : (separate(token) ?? unpunctuate(token));
+  return respell(token, RESPELLINGS) ?? separate(token) ?? unpunctuate(token) ?? respell(token, REMNANTS);
 }

@@ -1,22 +1,18 @@
 // Turns a TAF's written sections into periods with real times and inherited conditions.
 import { SEVERITY } from '../../category/rules';
-import { inherit } from '../inherit';
-import type { StatedElements, TafPeriod, TafReport } from '../types';
+import { inherit, isUnsure } from '../inherit';
+import type { StatedElements, TafPeriod } from '../types';
 import { addGroup, elementsOf } from './conditions';
-import { resolveTime } from './resolveTime';
 import type { Section } from './tafSections';
-
-type Validity = Pick<TafReport, 'validFrom' | 'validTo'>;
+import { isLasting, type Timing, timingsOf, type Validity } from './tafTimings';
 
 const ALL_STATED: StatedElements = { wind: true, visibility: true, sky: true, weather: true };
 
-function asWritten(section: Section, { validFrom, validTo }: Validity): TafPeriod {
-  const from = (section.from && resolveTime(section.from, (validFrom + validTo) / 2)) ?? validFrom;
-  const to = (section.to && resolveTime(section.to, from)) ?? validTo;
+function asWritten({ section, change, from, to }: Timing): TafPeriod {
   const period: TafPeriod = {
-    change: section.change,
+    change,
     from,
-    to: to < from ? Math.max(from, validTo) : to,
+    to,
     probability: section.probability,
     stated: ALL_STATED,
     windDirDeg: null,
@@ -30,7 +26,12 @@ function asWritten(section: Section, { validFrom, validTo }: Validity): TafPerio
     wx: [],
     category: 'UNKNOWN',
   };
-  for (const group of section.groups) addGroup(period, group);
+  for (const group of section.groups) {
+    // A TAF has no minimum visibility, so of two ahead of the cloud the lower stands.
+    const isLower = group.kind === 'visibility' && (group.visibilitySm ?? 0) < (period.visibilitySm ?? 0);
+    if (isLower && !elementsOf(period).sky) period.visibilitySm = null;
+    addGroup(period, group);
+  }
   if (period.change !== 'FM') {
     period.stated = elementsOf(period);
     period.stated.weather ||= section.groups.some(({ kind }) => kind === 'noWeather' || kind === 'cavok');
@@ -49,10 +50,10 @@ function fillTemporary(period: TafPeriod, timeline: TafPeriod[]): TafPeriod {
   return SEVERITY[beforeChange.category] > SEVERITY[filled.category] ? beforeChange : filled;
 }
 
-/** In order of their start, and in written order where they start together. */
+/** In written order. Each FM runs to the next. */
 export function tafPeriods(sections: Section[], validity: Validity): TafPeriod[] {
-  const written = sections.map((section) => asWritten(section, validity));
-  const lasting = written.filter(({ change }) => change === 'FM' || change === 'BECMG');
+  const written = timingsOf(sections, validity).map(asWritten);
+  const lasting = written.filter((period) => isLasting(period) && !isUnsure(period, validity.validFrom));
   const start = ({ from }: TafPeriod): number => Math.max(from, validity.validFrom);
 
   const filled = new Map<TafPeriod, TafPeriod>();

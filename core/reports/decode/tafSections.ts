@@ -17,52 +17,65 @@ const emptySection = (change: Section['change']): Section => ({
   groups: [],
 });
 
+const isSky = ({ kind }: Group): boolean => kind === 'layer' || kind === 'clearSky' || kind === 'cavok';
+
 export function tafSections(body: Group[]): [Section, ...Section[]] {
-  let section = emptySection('FM');
-  const sections: [Section, ...Section[]] = [section];
+  const first = emptySection('FM');
+  const changes: Section[] = [];
+  let section = first;
   let inProse = false;
+  let pastSky = false;
   const open = (change: Section['change']): Section => {
     section = emptySection(change);
-    sections.push(section);
-    inProse = false;
+    changes.push(section);
+    inProse = pastSky = false;
     return section;
   };
 
   for (const group of body) {
-    const justOpened = section.from === null && section.groups.length === 0;
+    const isEmpty = section.groups.length === 0;
     switch (group.kind) {
       case 'from':
         open('FM').from = group.time;
         break;
       case 'becoming':
-        open('BECMG');
+      case 'temporary': {
+        const change = group.kind === 'becoming' ? 'BECMG' : 'TEMPO';
+        (isEmpty && section.change === 'PROB' ? section : open(change)).change = change;
         break;
-      case 'temporary':
-        if (section.change === 'PROB' && section.groups.length === 0) section.change = 'TEMPO';
-        else open('TEMPO');
-        break;
+      }
       case 'probability':
-        (justOpened && section.change === 'TEMPO' ? section : open('PROB')).probability = group.percent;
+        (isEmpty && section.change === 'TEMPO' && !section.from ? section : open('PROB')).probability =
+          group.percent;
         break;
       case 'window':
         if (inProse) break;
-        // A window that has lost its keyword is read as TEMPO, which hides nothing that prevailed.
-        if (section.groups.length > 0) open('TEMPO');
-        section.from = group.from;
+        // A change that has lost its keyword is read as TEMPO, which hides nothing that prevailed.
+        if (!isEmpty) open('TEMPO');
+        section.from ??= group.from;
         section.to = group.to;
+        break;
+      case 'wind':
+        // Wind comes first in a period, so after the sky it too shows a lost change group.
+        if (!inProse) (pastSky ? open('TEMPO') : section).groups.push(group);
+        break;
+      case 'visibility':
+        if (!inProse) section.groups.push(group);
         break;
       case 'prose':
       case 'amended':
       case 'corrected':
       case 'delayed':
-        inProse = true;
+      case 'pressure':
+        inProse = !isEmpty;
         break;
       case 'unknown':
       case 'unused':
         break;
       default:
-        if (!inProse) section.groups.push(group);
+        section.groups.push(group);
+        pastSky ||= isSky(group) && section.groups[0]?.kind === 'wind';
     }
   }
-  return sections;
+  return [first, ...changes.filter(({ from, groups }) => from !== null || groups.length > 0)];
 }

@@ -24,5 +24,7 @@ export function readPressure(token: string): Group | null {
   const match = PRESSURE.exec(token);
   if (!match) return null;
   const hpa = match[1] ? Number(match[1]) : (Number(match[2]) + Number(match[3]) / 100) * HPA_PER_INHG;
-  return hpa >= LOWEST_HPA && hpa <= HIGHEST_HPA ? { kind: 'pressure', hpa } : null;
+  return hpa >= LOWEST_HPA && hpa <= HIGHEST_HPA
+    ? { kind: 'pressure', hpa, writtenInHpa: Boolean(match[1]) }
+    : null;
 }

@@ -3,12 +3,13 @@ import type { Group } from './types';
 
 const UNUSED_FORMS = {
   notObserved: /[QA]?[/X]+(?:SM|KT|MPS|V\/{3})?/,
-  runwayRangeOrState: /R(?:WY)?(?:\d\d[LCR]?|\/)(?:\/.*|SNOCLO)?|\d{8}/,
+  runwayRangeOrState: /R(?:WY)?(?:\d\d[LCR]?|\/)(?:\/.*|SNOCLO)?/,
   recentWeather: /[-+]?RE(?:[A-Z]{2}|\/\/){1,4}/,
   seaState: /WM?[\d/]{2}\/[SH][\d/]{1,3}/,
   humidity: /RH\d{2,3}/,
   trendTime: /(?:TL|AT)\d{4}/,
   windShear: /WS\d{3}\/\d{5,6}KT/,
+  gridWind: /GRID\d{5}(?:G\d\d)?KT/,
   forecastTemperature: /T[XN]?M?\d\d\/\d{4}Z?/,
   forecastPressure: /QNH\d{4}INS/,
   icingOrTurbulence: /[56][\dX]\d{4}/,

@@ -3,11 +3,12 @@ import type { DayTime, Group } from './types';
 
 const TIME = /^(\d\d)(\d\d)(\d\d)Z$/;
 const WINDOW = /^(\d\d)(\d\d)\/(\d\d)(\d\d)$/;
-const FROM = /^FM(\d\d)?(\d\d)(\d\d)Z?$/;
+/** Only six digits give a sure time: FM2215 may be 22:15, or the 22nd at 15:00. */
+const FROM = /^FM(?:(\d\d)(\d\d)(\d\d)|\d{4,8})Z?$/;
 const PROBABILITY = /^PROB0?(\d\d)$/;
 
 function dayTime(day: string | undefined, hour: string | undefined, minute = '0'): DayTime {
-  return { day: day ? Number(day) : null, hour: Number(hour), minute: Number(minute) };
+  return { day: Number(day), hour: Number(hour), minute: Number(minute) };
 }
 
 export function readTime(token: string): Group | null {
@@ -22,7 +23,7 @@ export function readWindow(token: string): Group | null {
 
 export function readFrom(token: string): Group | null {
   const match = FROM.exec(token);
-  return match && { kind: 'from', time: dayTime(match[1], match[2], match[3]) };
+  return match && { kind: 'from', time: match[1] ? dayTime(match[1], match[2], match[3]) : null };
 }
 
 export function readProbability(token: string): Group | null {

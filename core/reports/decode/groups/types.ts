@@ -1,9 +1,9 @@
 // The kinds of group that METARs and TAFs are made of.
 import type { ClearSky, CloudLayer, Visibility, Wind } from '../../types';
 
-/** A time in UTC without its month, and in older forms without its day. */
+/** A time in UTC without its month. */
 export interface DayTime {
-  day: number | null;
+  day: number;
   hour: number;
   minute: number;
 }
@@ -37,10 +37,10 @@ export type Group =
   | { kind: 'layer'; layer: CloudLayer }
   | { kind: 'clearSky'; clearSky: ClearSky }
   | { kind: 'temperatures'; tempC: number | null; dewpointC: number | null }
-  | { kind: 'pressure'; hpa: number }
+  | { kind: 'pressure'; hpa: number; writtenInHpa: boolean }
   | { kind: 'time'; time: DayTime }
   | { kind: 'window'; from: DayTime; to: DayTime }
-  | { kind: 'from'; time: DayTime }
+  | { kind: 'from'; time: DayTime | null }
   | { kind: 'probability'; percent: number }
   | { kind: 'unknown'; token: string };
 

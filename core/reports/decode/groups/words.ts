@@ -14,7 +14,7 @@ const MARKER_WORDS: Record<Marker, string[]> = {
   becoming: ['BECMG', 'GRADU'],
   temporary: ['TEMPO', 'INTER'],
   trend: ['NOSIG', 'TREND'],
-  prose: ['AFT', 'NEXT', 'NXT', 'TIL', 'LAST', 'METWATCH', 'WND', 'OMTNS', 'QFE', 'T', 'Q'],
+  prose: ['AFT', 'NEXT', 'NXT', 'TIL', 'LAST', 'METWATCH', 'WND', 'OMTNS', 'QFE', 'BY'],
   unused: ['WS', 'ALL', 'RWY', 'SNOCLO', 'M', 'MM', '$'],
 };
 
