@@ -24,7 +24,7 @@ export interface Forecast {
   hazards: Hazard[];
 }
 
-/** Not knowing ranks below VFR, so that a gap in a forecast never shows as good weather. */
+/** Not knowing is worse than VFR, so that a gap in a forecast never shows as good weather. */
 function gravity({ category, partial }: Rating): number {
   return category === 'UNKNOWN' ? SEVERITY.VFR + 0.75 : SEVERITY[category] + (partial ? 0.5 : 0);
 }

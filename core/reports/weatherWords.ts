@@ -40,6 +40,13 @@ export const QUALIFIERS: Record<string, string> = {
 
 const INTENSITIES: Record<string, string> = { '-': 'light ', '+': 'heavy ' };
 
+/** The groups that do not mean the sum of their parts. */
+const IDIOMS = new Map([
+  ['+FC', 'tornado or waterspout'],
+  ['+PO', 'well-developed dust whirls'],
+  ['PRFG', 'fog over part of the airfield'],
+]);
+
 function listed(words: string[]): string {
   return words.length > 1 ? `${words.slice(0, -1).join(', ')} and ${words.at(-1)}` : words.join('');
 }
@@ -58,8 +65,8 @@ function phenomenaOf(codes: string[]): { falling: string[]; others: string[] } {
 }
 
 function showersOf(falling: string[]): string {
-  const reads = falling.every((words) => /^(rain|snow|hail)$/.test(words));
-  return reads ? `${listed(falling)} showers`.trim() : `showers of ${listed(falling)}`;
+  const areSingleWords = falling.every((words) => /^(rain|snow|hail)$/.test(words));
+  return areSingleWords ? `${listed(falling)} showers`.trim() : `showers of ${listed(falling)}`;
 }
 
 /** The intensity belongs to the precipitation, so `+TSRA` is a thunderstorm with heavy rain. */
@@ -72,9 +79,11 @@ function phrase(codes: string[], intensity: string): string {
 
 /** Lower case. A group that names no weather comes back as written. */
 export function describeWeather(group: string): string {
-  if (group === '+FC') return 'tornado or waterspout';
+  const idiom = IDIOMS.get(group);
+  if (idiom) return idiom;
   const intensity = INTENSITIES[group.charAt(0)] ?? '';
-  const codes: string[] = group.match(/[A-Z]{2}/g) ?? [];
+  // In VCTSRA, which automatic stations send, the storm is nearby but the rain is on the field.
+  const codes: string[] = group.replace(/VCTS(.+)/, '$1VCTS').match(/[A-Z]{2}/g) ?? [];
   const vicinity = codes.includes('VC') ? codes.indexOf('VC') : codes.length;
   const here = phrase(codes.slice(0, vicinity), intensity);
   const nearby = phrase(codes.slice(vicinity), here ? '' : intensity);

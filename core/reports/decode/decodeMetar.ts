@@ -44,7 +44,7 @@ export function decodeMetar(raw: string, context: ReportContext): MetarReport {
     icao: context.icao,
     raw,
     status: 'decoded',
-    observedAt: (time && resolveTime(time, context.referenceTime)) ?? context.referenceTime,
+    observedAt: resolveTime(time, context.referenceTime) ?? context.referenceTime,
     auto: heading.includes('auto'),
     corrected: heading.includes('corrected'),
     windDirDeg: null,

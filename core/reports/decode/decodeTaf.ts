@@ -3,17 +3,19 @@ import type { TafReport } from '../types';
 import { saysAnything } from './conditions';
 import type { ReportContext } from './context';
 import { readReport } from './readReport';
-import { resolveTime } from './resolveTime';
+import { resolveForecastTime, resolveTime } from './resolveTime';
 import { tafPeriods } from './tafPeriods';
 import { tafSections } from './tafSections';
 
 export function decodeTaf(raw: string, context: ReportContext): TafReport {
   const { station, time, heading, body } = readReport(raw);
-  const issuedAt = (time && resolveTime(time, context.referenceTime)) ?? context.referenceTime;
+  const issuedAt = resolveTime(time, context.referenceTime) ?? context.referenceTime;
   const sections = tafSections(body);
   const { from, to, groups } = sections[0];
-  const validFrom = (from && resolveTime(from, issuedAt)) ?? issuedAt;
-  const validTo = Math.max(validFrom, (to && resolveTime(to, validFrom)) ?? validFrom);
+  // Some military TAFs give no time of issue, so theirs may lie any distance from the reference.
+  const validFrom =
+    resolveForecastTime(from, issuedAt) ?? (time ? null : resolveTime(from, issuedAt)) ?? issuedAt;
+  const validTo = Math.max(validFrom, resolveForecastTime(to, validFrom) ?? validFrom);
   const periods = validTo > validFrom ? tafPeriods(sections, { validFrom, validTo }) : [];
 
   let status: TafReport['status'] = 'undecodable';

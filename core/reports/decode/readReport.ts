@@ -2,7 +2,7 @@
 import { readGroup } from './groups/readGroup';
 import type { DayTime, Group } from './groups/types';
 import { WORDS } from './groups/words';
-import { mend } from './slips';
+import { mend, rejoin } from './slips';
 
 /** Several times the longest real TAF. Longer text is not read at all. */
 export const MAX_REPORT_LENGTH = 4000;
@@ -42,14 +42,16 @@ function readGroups(tokens: string[]): Group[] {
       groups.push(group);
       continue;
     }
-    // A stray space leaves half a group on either side: FM 230600, SCT 042, FEW020 CB.
-    const withNext = readGroup(token + (tokens[index + 1] ?? ''));
-    const withPrevious = groups.at(-1)?.kind === 'layer' ? readGroup(tokens[index - 1] + token) : null;
-    if (withPrevious) groups[groups.length - 1] = withPrevious;
-    else if (withNext && withNext.kind !== 'unused') {
+    // The first half of a split group may have passed for a whole one: FEW020 CB, 2701 0KT.
+    const previous = groups.at(-1)?.kind;
+    const withPrevious =
+      previous === 'layer' || previous === 'visibility' ? rejoin(tokens[index - 1], token) : null;
+    const withNext = rejoin(token, tokens[index + 1]);
+    if (withNext) {
       groups.push(withNext);
       index++;
-    } else groups.push(...(mend(token) ?? [{ kind: 'unknown', token }]));
+    } else if (withPrevious) groups[groups.length - 1] = withPrevious;
+    else groups.push(...(mend(token) ?? [{ kind: 'unknown', token }]));
   }
   return groups;
 }

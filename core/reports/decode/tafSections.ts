@@ -36,7 +36,7 @@ export function tafSections(body: Group[]): [Section, ...Section[]] {
     const isEmpty = section.groups.length === 0;
     switch (group.kind) {
       case 'from':
-        open('FM').from = group.time;
+        if (group.time || !inProse) open('FM').from = group.time;
         break;
       case 'becoming':
       case 'temporary': {

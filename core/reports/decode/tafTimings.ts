@@ -1,6 +1,6 @@
 // Places a TAF's sections in time, cautiously where a time is garbled or impossible.
 import type { TafPeriod, TafReport } from '../types';
-import { resolveTime } from './resolveTime';
+import { resolveForecastTime } from './resolveTime';
 import type { Section } from './tafSections';
 
 export type Validity = Pick<TafReport, 'validFrom' | 'validTo'>;
@@ -12,13 +12,16 @@ export interface Timing extends Pick<TafPeriod, 'change' | 'from' | 'to'> {
 export const isLasting = ({ change }: Pick<TafPeriod, 'change'>): boolean =>
   change === 'FM' || change === 'BECMG';
 
+function endOf(section: Section, from: number, validTo: number): number {
+  const to = resolveForecastTime(section.to, from);
+  return to !== null && to >= from ? to : Math.max(from, validTo);
+}
+
 function writtenTiming(section: Section, { validFrom, validTo }: Validity): Timing | null {
-  const from = section.from && resolveTime(section.from, validFrom);
+  const from = resolveForecastTime(section.from, validFrom);
   // An FM from before the TAF began has the wrong day, and must not replace the opening weather.
   if (from === null || (section.change === 'FM' && from < validFrom)) return null;
-  const end = section.to && resolveTime(section.to, from);
-  const to = end !== null && end >= from ? end : Math.max(from, validTo);
-  return { section, change: section.change, from, to };
+  return { section, change: section.change, from, to: endOf(section, from, validTo) };
 }
 
 /**
@@ -29,15 +32,12 @@ export function timingsOf(sections: Section[], validity: Validity): Timing[] {
   let earliest = validity.validFrom;
   let previousFrom = earliest;
   let inDoubt: Timing[] = [];
-  return sections.map((section) => {
+  return sections.map((section, index): Timing => {
+    if (index === 0) return { section, change: 'FM', from: validity.validFrom, to: validity.validTo };
     const written = writtenTiming(section, validity);
     const change = isLasting(section) ? 'BECMG' : section.change;
-    const timing = written ?? {
-      section,
-      change,
-      from: Math.min(earliest, previousFrom),
-      to: validity.validTo,
-    };
+    const from = Math.min(earliest, previousFrom);
+    const timing = written ?? { section, change, from, to: endOf(section, from, validity.validTo) };
     previousFrom = Math.max(validity.validFrom, timing.from);
     if (!isLasting(section)) return timing;
     if (!written) inDoubt.push(timing);

@@ -35,12 +35,23 @@ for (const [reader, initials] of READERS) {
   for (const initial of initials) (READERS_BY_INITIAL[initial] ??= []).push(reader);
 }
 
-export function readGroup(token: string): Group | null {
-  const word = WORDS.get(token);
-  if (word) return word;
+function readAfresh(token: string): Group | null {
   for (const reader of READERS_BY_INITIAL[token.charAt(0)] ?? []) {
     const group = reader(token);
     if (group) return group;
   }
   return null;
+}
+
+/** The world's reports share a few thousand tokens, so most are read once. No caller may change a group. */
+const MOST_REMEMBERED = 10_000;
+let remembered = new Map(WORDS);
+
+export function readGroup(token: string): Group | null {
+  const known = remembered.get(token);
+  if (known) return known;
+  const group = readAfresh(token);
+  if (remembered.size >= MOST_REMEMBERED) remembered = new Map(WORDS);
+  if (group) remembered.set(token, group);
+  return group;
 }

@@ -2,7 +2,8 @@
 import type { DayTime, Group } from './types';
 
 const TIME = /^(\d\d)(\d\d)(\d\d)Z$/;
-const WINDOW = /^(\d\d)(\d\d)\/(\d\d)(\d\d)$/;
+/** With no possible day on either side, as in 9999/8000, it is not a window. */
+const WINDOW = /^(?![4-9]...\/[4-9])(\d\d)(\d\d)\/(\d\d)(\d\d)$/;
 /** Only six digits give a sure time: FM2215 may be 22:15, or the 22nd at 15:00. */
 const FROM = /^FM(?:(\d\d)(\d\d)(\d\d)|\d{4,8})Z?$/;
 const PROBABILITY = /^PROB0?(\d\d)$/;

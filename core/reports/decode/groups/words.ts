@@ -4,7 +4,7 @@ import type { Group, Marker } from './types';
 const MARKER_WORDS: Record<Marker, string[]> = {
   reportType: ['METAR', 'SPECI', 'TAF'],
   auto: ['AUTO'],
-  corrected: ['COR', 'CCA', 'CCB', 'CCC', 'CCD', 'CCE', 'CCF'],
+  corrected: ['COR', 'CORR', 'CCA', 'CCB', 'CCC', 'CCD', 'CCE', 'CCF'],
   amended: ['AMD', 'AAA', 'AAB', 'AAC'],
   delayed: ['RTD', 'RRA', 'RRB', 'RRC'],
   nil: ['NIL'],
