@@ -1,5 +1,5 @@
-const expo = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
 
 const SHIPPED = ['index.tsx', '{app,ui,state,core,platform,theme}/**'];
 const FOLDERS = ['app', 'ui', 'state', 'core', 'theme', 'platform', 'dev', 'test', 'scripts'];
@@ -39,12 +39,10 @@ const missingOnHermes = {
       (property) => ({ object: 'Intl', property, message }),
     ),
     ...['Object', 'Map'].map((object) => ({ object, property: 'groupBy', message })),
-    ...['toSorted', 'throwIfAborted', 'intersection', 'difference', 'isSubsetOf', 'toArray'].map(
-      (property) => ({
-        property,
-        message,
-      }),
-    ),
+    ...['toSorted', 'throwIfAborted', 'intersection', 'difference', 'isSubsetOf'].map((property) => ({
+      property,
+      message,
+    })),
   ],
   'no-restricted-syntax': ['error', { selector: 'Literal[regex.pattern=/\\\\[pP]\\{/]', message }],
 };

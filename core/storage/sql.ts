@@ -11,9 +11,10 @@ export interface SqlDatabase {
 }
 
 export interface DatabaseOpener {
-  /** Opens the bundled airport database. `reinstall` first copies it afresh from the app's assets. */
-  openAirports(options?: { reinstall: boolean }): Promise<SqlDatabase>;
-  /** Opens one of the app's own files, creating it when there is none. */
+  /** Opens one of the app's files, creating it when there is none. */
   open(name: string): Promise<SqlDatabase>;
+  /** Deletes a file that exists and is closed. */
   remove(name: string): Promise<void>;
+  /** The airport database among the app's assets. Its version is a hexadecimal hash of its content. */
+  bundledAirports: { version: string; copyTo(name: string): Promise<void> };
 }
