@@ -1,0 +1,40 @@
+// Starts the runtime and loads what the first screen cannot be drawn without.
+import { useEffect, useState } from 'react';
+import { followDevice } from './device';
+import { createRuntime, type Runtime } from './runtime';
+import type { Services } from './services';
+import { FAVOURITES } from './user/useFavourites';
+import { RULES } from './user/useRules';
+import { userValueQuery } from './user/userValue';
+import { SETTINGS } from './user/useSettings';
+
+export type Startup =
+  { state: 'starting' } | { state: 'failed'; retry(): void } | { state: 'ready'; runtime: Runtime };
+
+async function loadPreferences(runtime: Runtime): Promise<Runtime> {
+  const { queryClient } = runtime;
+  void queryClient.prefetchQuery(userValueQuery(FAVOURITES, runtime));
+  await Promise.all([
+    queryClient.ensureQueryData(userValueQuery(SETTINGS, runtime)),
+    queryClient.ensureQueryData(userValueQuery(RULES, runtime)),
+  ]);
+  return runtime;
+}
+
+export function useStartup(services: Services): Startup {
+  const [created] = useState(() => createRuntime(services));
+  const [startup, setStartup] = useState<Startup>({ state: 'starting' });
+
+  useEffect(() => followDevice(), []);
+  useEffect(() => {
+    function attempt(): void {
+      created.then(loadPreferences).then(
+        (runtime) => setStartup({ state: 'ready', runtime }),
+        () => setStartup({ state: 'failed', retry: attempt }),
+      );
+    }
+    attempt();
+  }, [created]);
+
+  return startup;
+}

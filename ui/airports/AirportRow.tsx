@@ -1,0 +1,52 @@
+// An airport in a list: two lines of words, its category, and room for a star. Tapping it opens the airport.
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Verdict } from '../../core/category/verdict';
+import { space } from '../../theme';
+import { Touchable } from '../Touchable';
+import { CategoryBadge } from '../weather/CategoryBadge';
+import { openAirport } from './openAirport';
+
+interface AirportRowProps {
+  icao: string;
+  /** The lines of words. */
+  children: ReactNode;
+  before?: ReactNode;
+  /** No badge shows while it is loading. */
+  verdict?: Verdict;
+  /** A control of its own, outside the row's touch area. */
+  after?: ReactNode;
+}
+
+export function AirportRow({ icao, children, before, verdict, after }: AirportRowProps): ReactElement {
+  return (
+    <View testID={`airport-${icao}`} style={styles.row}>
+      <Touchable
+        feedback="tint"
+        onPress={() => openAirport(icao)}
+        style={[styles.main, after ? styles.beforeControl : null]}
+      >
+        {before}
+        <View style={styles.words}>{children}</View>
+        {verdict && verdict.gap !== 'loading' && <CategoryBadge verdict={verdict} />}
+      </Touchable>
+      {after ? <View style={styles.control}>{after}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  main: {
+    flex: 1,
+    minHeight: 62,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  beforeControl: { paddingRight: 0 },
+  words: { flex: 1, gap: 1 },
+  control: { paddingRight: space.xs },
+});

@@ -1,0 +1,78 @@
+// Airport Detail: the header, and the tabs under it.
+import { compact } from 'es-toolkit';
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { type Airport, AIRPORT_TYPE_NAMES } from '../../core/airports/types';
+import { useFormat } from '../../state/user/useSettings';
+import { useMetars, useTafs } from '../../state/weather/useLatest';
+import { space } from '../../theme';
+import { LinkedAirport } from '../airports/LinkedAirport';
+import { StarButton } from '../airports/StarButton';
+import { FlightsTab } from '../flights/FlightsTab';
+import { InfoTab } from '../info/InfoTab';
+import { NotamTab } from '../notams/NotamTab';
+import { Page, PageScroll } from '../Page';
+import { Pills } from '../Pills';
+import { TafTab } from '../taf/TafTab';
+import { Text } from '../Text';
+import { CategoryBadge } from '../weather/CategoryBadge';
+import { useManualRefresh } from '../weather/useManualRefresh';
+import { WeatherTab } from './WeatherTab';
+
+const TAB_NAMES = ['Weather', 'TAF', 'NOTAM', 'Info', 'Flights'] as const;
+const TAB_OPTIONS = TAB_NAMES.map((name) => ({ value: name, label: name }));
+
+function Identity({ airport }: { airport: Airport }): ReactElement {
+  const format = useFormat();
+  const elevation = airport.elevationFt === null ? 'unknown' : format.height(airport.elevationFt).text;
+  return (
+    <View style={styles.identity}>
+      <Text variant="headline">{airport.name}</Text>
+      <Text variant="secondary">{`${AIRPORT_TYPE_NAMES[airport.type]} · Elevation ${elevation}`}</Text>
+    </View>
+  );
+}
+
+function Detail({ airport }: { airport: Airport }): ReactElement {
+  const [tab, setTab] = useState<(typeof TAB_NAMES)[number]>('Weather');
+  const sites = useMemo(() => [airport], [airport]);
+  const metars = useMetars(sites);
+  // Fetched with the METAR, so that an airport once opened has its forecast offline too.
+  const tafs = useTafs(sites);
+  const refresh = useManualRefresh(metars.feed, tafs.feed);
+  return (
+    <Page
+      back
+      title={airport.icao}
+      subtitle={compact([airport.iata, compact([airport.city, airport.countryName]).join(', ')]).join(' · ')}
+      actions={
+        <>
+          {refresh.button}
+          <StarButton airport={airport} onPage />
+        </>
+      }
+    >
+      <PageScroll refreshControl={refresh.control}>
+        <View style={styles.header}>
+          <Identity airport={airport} />
+          <CategoryBadge verdict={metars.verdictOf(airport.icao)} testID="detail-category" />
+        </View>
+        <Pills role="tab" label="Airport details" options={TAB_OPTIONS} value={tab} onChange={setTab} />
+        {tab === 'Weather' && <WeatherTab airport={airport} metars={metars} />}
+        {tab === 'TAF' && <TafTab airport={airport} tafs={tafs} />}
+        {tab === 'NOTAM' && <NotamTab airport={airport} />}
+        {tab === 'Info' && <InfoTab airport={airport} />}
+        {tab === 'Flights' && <FlightsTab airport={airport} />}
+      </PageScroll>
+    </Page>
+  );
+}
+
+export function DetailScreen(): ReactElement {
+  return <LinkedAirport screen={Detail} />;
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.xs },
+  identity: { flex: 1 },
+});

@@ -1,0 +1,5 @@
+import type { Airport } from '../../core/airports/types';
+
+export function InfoTab(_: { airport: Airport }): null {
+  return null;
+}
