@@ -1,0 +1,24 @@
+// The browser's entry point: hands the app stand-ins for what only a phone has.
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import type { Services } from '../state/services';
+import { App } from '../ui/shell/App';
+import { databasesFor } from './databases';
+import { Ribbon } from './Ribbon';
+import { chosenWeather } from './weatherChoice';
+
+const { name, source, ribbon } = chosenWeather();
+
+const services: Services = {
+  weather: source,
+  MapView: null,
+  databases: databasesFor(name),
+  openSystemSettings: async () => window.alert("In a browser, allow location in this site's settings."),
+};
+
+registerRootComponent(() => (
+  <>
+    {ribbon !== null && <Ribbon text={ribbon} />}
+    <App services={services} />
+  </>
+));

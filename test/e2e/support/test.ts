@@ -1,0 +1,25 @@
+// Playwright's test, with a fake NOAA at hand. A test fails on an uncaught error or a request to an outside host.
+import { test as base, expect, type Page } from '@playwright/test';
+import { type FakeNoaa, startFakeNoaa } from '../../stand-ins/fakeNoaa';
+
+const LOOPBACK = /^(blob:|data:|https?:\/\/(127\.0\.0\.1|localhost)[:/])/;
+
+export const test = base.extend<{ noaa: FakeNoaa }>({
+  page: async ({ page }, provide) => {
+    const problems: string[] = [];
+    page.on('pageerror', (error) => problems.push(error.message));
+    page.on('request', (request) => LOOPBACK.test(request.url()) || problems.push(request.url()));
+    await provide(page);
+    expect(problems).toEqual([]);
+  },
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  noaa: async ({}, provide) => {
+    const noaa = await startFakeNoaa();
+    await provide(noaa);
+    noaa.close();
+  },
+});
+
+export const openTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).tap();
+
+export { expect };
