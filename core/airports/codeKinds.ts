@@ -7,4 +7,6 @@ export const CODE_KIND = {
   local: 3,
   /** A former code or a city's code, such as LON, found among the airport's keywords. */
   keyword: 4,
+  /** The initials of a large airport's country, such as UK, which would else be lost among Ukraine's codes. */
+  country: 5,
 } as const;

@@ -16,7 +16,7 @@ const SPELLINGS = Object.entries({
   RADIO: 'A G|AIR GROUND',
   GND: 'GND|GROUND|GRND?|GRD|GNDC|GMC|SMC|GCCD',
   DEL: 'CLD|DEL|DELIVERY|CLNC|CLEARANCE|CLR|DLV',
-  APRON: 'APRON|APN|RMP|RAMP',
+  APRON: 'APRON|APN|RMP|RAMP|GTE',
   AFIS: 'AFIS|AAS',
   CTAF: 'CTAF|ATF|MF|MBZ|TIBA|TFC|TRFC|TRAFFIC|MULT|MULTICOM|SAFETY ?COMM?|A A|AIR TO AIR|AUTO ?INFO(RMATION)?',
   UNICOM: 'UNIC|UNICOM',
@@ -24,7 +24,7 @@ const SPELLINGS = Object.entries({
   APP: 'APP|APPR|APPROACH|APCH|ARR|ARRIVALS?|DIR|DIRECTOR|TCA|TMA|TML|TERMINAL',
   DEP: 'DEP|DEPT|DEPARTURES?',
   RADAR: 'RDR|RADAR|GCA|PAR|LARS',
-  CTR: 'CNTR|CTR|CEN|CENTRE|CENTER|ACC|ARTCC?|AREA (CONTROL|CTRL)',
+  CTR: 'CNTR|CTR|CEN|CENTRE|CENTER|ACC|ARTCC?|CONTROL|CTRL',
   INFO: 'INFO?|INFORMATION|FIS|FIC|FIA|R?FSS|RCO',
   OPS: 'OPS|OPERATIONS|POST|PTD',
 })
@@ -38,13 +38,19 @@ function kindIn(text: string): FrequencyKind | undefined {
   return SPELLINGS.find(({ pattern }) => pattern.test(words))?.kind;
 }
 
+function toFrequency(row: SourceRow<'airport-frequencies.csv'>): Frequency {
+  const [type = '', description = ''] = [row.type, row.description].map((text) =>
+    text.replace(/^MISC$/i, ''),
+  );
+  const kind = kindIn(type || description) ?? 'OTHER';
+  // A kind that is not known keeps the source's word for it.
+  const label =
+    kind === 'OTHER' && !description.includes(type) ? `${type} ${description}`.trim() : description;
+  return { kind, label: label || type || FREQUENCY_KIND_NAMES[kind], mhz: Number(row.frequency_mhz) };
+}
+
 export function toFrequencies(rows: readonly SourceRow<'airport-frequencies.csv'>[]): Frequency[] {
-  const frequencies = rows
-    .map(({ type, description, frequency_mhz }): Frequency => {
-      const kind = kindIn(type) ?? kindIn(description) ?? 'OTHER';
-      return { kind, label: description || type || FREQUENCY_KIND_NAMES[kind], mhz: Number(frequency_mhz) };
-    })
-    .filter(({ mhz }) => mhz >= LOWEST_MHZ && mhz < BEYOND_MHZ);
+  const frequencies = rows.map(toFrequency).filter(({ mhz }) => mhz >= LOWEST_MHZ && mhz < BEYOND_MHZ);
   // Of repeats, the one with the fullest label stays.
   const ordered = sortBy(frequencies, [
     ({ kind }) => KINDS.indexOf(kind),

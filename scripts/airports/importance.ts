@@ -2,28 +2,27 @@
 import { sumBy } from 'es-toolkit';
 import type { Facilities } from '../../core/airports/facilities';
 import type { AirportType } from '../../core/airports/types';
+import { keywordsOf } from './names';
 import { isPaved } from './runways';
 import type { Field } from './select';
 
-const TYPE_POINTS: Record<AirportType, number> = {
-  large: 3000,
-  medium: 2000,
-  small: 1000,
-  seaplane: 990,
-  heliport: 980,
-};
+export const SIZES: Record<AirportType, number> = { large: 0, medium: 1, small: 2, seaplane: 2, heliport: 2 };
 
-/** Size comes first, then airline service, then how much runway and radio the airport has. */
-export function importance({ row, type }: Field, { frequencies, runways }: Facilities): number {
+export const hasAirlines = ({ row }: Field): boolean => row.scheduled_service === 'yes';
+
+/** Size comes first, then airline service, then the signs of a busy airport, each with diminishing returns. */
+export function importance(field: Field, { frequencies, runways }: Facilities): number {
+  const { row, type } = field;
   const runwayFt = sumBy(runways, ({ lengthFt, surface }) => (lengthFt ?? 0) * (isPaved(surface) ? 1 : 0.25));
-  return (
-    TYPE_POINTS[type] +
-    (row.scheduled_service === 'yes' ? 200 : 0) +
+  const signs =
+    8 * Math.sqrt(runwayFt / 1000) +
+    3 * Math.sqrt(frequencies.length) +
+    Math.sqrt(keywordsOf(row).length) +
+    (/international/i.test(row.name + row.keywords) ? 2 : 0) +
     (row.iata_code ? 10 : 0) +
-    (row.icao_code ? 3 : 0) +
-    Math.min(runwayFt / 1000, 100) +
-    Math.min(frequencies.length, 20)
-  );
+    (row.icao_code ? 3 : 0) -
+    (type === 'heliport' || type === 'seaplane' ? 20 : 0);
+  return -1000 * SIZES[type] + (hasAirlines(field) ? 200 : 0) + signs;
 }
 
 /** The percentage of such airports that report METARs, as counted in NOAA's file of all current reports. */

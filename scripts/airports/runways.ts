@@ -1,5 +1,5 @@
 // Turns an airport's runway rows into its open runways, with surfaces in a few plain words.
-import { sortBy } from 'es-toolkit';
+import { sortBy, uniq } from 'es-toolkit';
 import type { Runway, RunwaySurface } from '../../core/airports/types';
 import { numberOrNull, type SourceRow } from './source';
 
@@ -41,7 +41,10 @@ export function toRunways(rows: readonly SourceRow<'runways.csv'>[]): Runway[] {
   const runways = rows
     .filter((row) => row.closed !== '1')
     .map((row): Runway => ({
-      name: [row.le_ident, row.he_ident].filter((end) => /\w/.test(end)).join('/') || null,
+      name:
+        uniq([row.le_ident, row.he_ident])
+          .filter((end) => /\w/.test(end))
+          .join('/') || null,
       lengthFt: toFeet(row.length_ft),
       widthFt: toFeet(row.width_ft),
       surface: toSurface(row.surface),
@@ -50,7 +53,7 @@ export function toRunways(rows: readonly SourceRow<'runways.csv'>[]): Runway[] {
   return sortBy(runways, [({ lengthFt }) => -(lengthFt ?? 0), (runway) => JSON.stringify(runway)]);
 }
 
-/** A helipad is no runway, however long. */
+/** A helipad or a stretch of water is no runway, however long. */
 export function longestRunwayFt(runways: readonly Runway[]): number | null {
-  return runways.find(({ name }) => !name?.startsWith('H'))?.lengthFt ?? null;
+  return runways.find(({ name, surface }) => !name?.startsWith('H') && surface !== 'water')?.lengthFt ?? null;
 }

@@ -17,7 +17,8 @@ const TYPES: Record<string, AirportType> = {
   heliport: 'heliport',
 };
 const WITHDRAWN = /[[(]\W*(duplicate|deleted?|spam)\b/i;
-export const STATION_CODE = /^[A-Z0-9]{4}$/;
+const STATION_CODE = /^[A-Z0-9]{4}$/;
+const PLACEHOLDER_CODES = ['XXXX', 'ZZZZ'];
 
 /** NOAA files a field of the contiguous United States under K and its three-character local code. */
 function kCode({ iso_country, iso_region, local_code }: SourceAirport): string {
@@ -34,7 +35,7 @@ const CLAIMS: ((row: SourceAirport) => string)[] = [
 
 /** One pass over the whole table for each kind of claim, so that a weak claim never takes another's code. */
 function handOutCodes(fields: readonly Field[]): void {
-  const taken = new Set<string>();
+  const taken = new Set(PLACEHOLDER_CODES);
   for (const claim of CLAIMS) {
     for (const field of fields) {
       const code = claim(field.row).toUpperCase();

@@ -1,10 +1,7 @@
 // Reads the five OurAirports files. Every value stays text: Namibia's code is NA, and 1E2 is an ident.
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { csvParse } from 'd3-dsv';
-
-/** A fault in the input, told to the maintainer without a stack trace. */
-export class Refusal extends Error {}
+import { csvParseRows } from 'd3-dsv';
 
 // prettier-ignore
 const COLUMNS = {
@@ -32,26 +29,43 @@ export interface Source {
 
 function readText(folder: string, file: FileName): string {
   const path = join(folder, file);
-  if (!existsSync(path)) throw new Refusal(`${file} is missing from ${folder}.`);
+  if (!existsSync(path)) throw new Error(`${file} is missing from ${folder}.`);
   const bytes = readFileSync(path);
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
-    throw new Refusal(`${file} is not UTF-8 text.`);
+    throw new Error(`${file} is not UTF-8 text.`);
   }
 }
 
+const NUMBER_COLUMN = /^(id|airport_ref|lighted|closed)$|_(deg|ft|mhz)$/;
+
+const tidy = (cell: string): string => cell.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+
 function readTable<File extends FileName>(folder: string, file: File): SourceRow<File>[] {
-  const rows = csvParse(readText(folder, file).normalize());
+  const [titles = [], ...rows] = csvParseRows(readText(folder, file).normalize(), (cells) => cells.map(tidy));
+  const header = titles.map((title) => title.toLowerCase());
   const columns: readonly string[] = COLUMNS[file];
-  const missing = columns.filter((column) => !rows.columns.includes(column));
-  if (missing.length) throw new Refusal(`${file} has no column named ${missing.join(', ')}.`);
-  return rows.map(
-    (row) =>
-      Object.fromEntries(
-        columns.map((column) => [column, (row[column] ?? '').replace(/\s+/g, ' ').trim()]),
-      ) as SourceRow<File>,
-  );
+  const missing = columns.filter((column) => !header.includes(column));
+  if (missing.length) throw new Error(`The comma-separated header of ${file} lacks ${missing.join(', ')}.`);
+
+  return rows.flatMap((cells, index) => {
+    if (!cells.some(Boolean)) return [];
+    const where = `Row ${index + 2} of ${file}`;
+    if (cells.length !== header.length) {
+      throw new Error(`${where} has ${cells.length} comma-separated values for ${header.length} columns.`);
+    }
+    const values = columns.map((column) => {
+      const value = cells[header.indexOf(column)];
+      if (!value || !NUMBER_COLUMN.test(column)) return [column, value];
+      if (!Number.isFinite(Number(value))) {
+        throw new Error(`${where} has the ${column} "${value}", which is not a plain number.`);
+      }
+      // One spelling for each number, so that the id 7.0 still joins with 7.
+      return [column, String(Number(value))];
+    });
+    return Object.fromEntries(values) as SourceRow<File>;
+  });
 }
 
 export function readSource(folder: string): Source {
@@ -64,7 +78,5 @@ export function readSource(folder: string): Source {
   };
 }
 
-/** An empty or unreadable value is unknown, never 0. */
-export function numberOrNull(text: string): number | null {
-  return text !== '' && Number.isFinite(Number(text)) ? Number(text) : null;
-}
+/** An empty value is unknown, never 0. */
+export const numberOrNull = (text: string): number | null => (text === '' ? null : Number(text));
