@@ -1,0 +1,81 @@
+// The nearest airport with a current METAR or TAF: the cache at once, then what one request brings.
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import type { Airport } from '../../core/airports/types';
+import type { Position } from '../../core/geo/greatCircle';
+import { airportsOfArea, cellOf, inRangeOf } from '../../core/nearby/area';
+import { type AnyReport, bestNearby, type Reporting, reportingAmong } from '../../core/nearby/reporting';
+import type { MetarReport, TafReport } from '../../core/reports/types';
+import { useRuntime } from '../runtime';
+import { useNow } from '../useNow';
+import { type LatestReports, type Metars, useMetars, useTafs } from '../weather/useLatest';
+
+/** A position, or an airport, which is then no neighbour of its own. */
+export type Centre = Position & { icao?: string };
+
+export interface NearestReporting<Report> {
+  /** `none` is the source's word that nothing in range reports; `failed` is not knowing. */
+  status: 'found' | 'loading' | 'none' | 'failed';
+  /** Null unless found. */
+  nearest: Reporting<Report> | null;
+  /** Every airport in range with a current report, nearest first. */
+  reporting: Reporting<Report>[];
+  /** The source has answered for every airport nearer than this. */
+  answeredWithinKm: number;
+}
+
+interface Area {
+  airports: readonly Airport[];
+  loaded: boolean;
+  failed: boolean;
+}
+
+const NO_AIRPORTS: Airport[] = [];
+
+function useArea(centre: Position): Area {
+  const { airports } = useRuntime();
+  const cell = cellOf(centre);
+  const { data, isSuccess, isPlaceholderData, isError } = useQuery({
+    queryKey: ['area', cell],
+    queryFn: () => airportsOfArea(airports, cell),
+    placeholderData: keepPreviousData,
+  });
+  return { airports: data ?? NO_AIRPORTS, loaded: isSuccess && !isPlaceholderData, failed: isError };
+}
+
+function useNearest<Report extends AnyReport>(
+  { lat, lon, icao }: Centre,
+  { airports, loaded, failed }: Area,
+  { latest, feed }: LatestReports<Report>,
+): NearestReporting<Report> {
+  const now = useNow();
+  const around = useMemo(
+    () => inRangeOf({ lat, lon }, airports).filter(({ airport }) => airport.icao !== icao),
+    [airports, lat, lon, icao],
+  );
+  const reporting = useMemo(() => reportingAmong(around, latest, now), [around, latest, now]);
+  const nearest = bestNearby(reporting, now);
+  const unanswered = around.find(({ airport }) => !latest.has(airport.icao));
+  const answeredWithinKm = loaded ? (unanswered?.distanceKm ?? Infinity) : 0;
+
+  function status(): NearestReporting<Report>['status'] {
+    if (nearest) return 'found';
+    if (loaded && around.length === 0) return 'none';
+    if (failed || feed.failure) return 'failed';
+    return answeredWithinKm === Infinity && !feed.refreshing ? 'none' : 'loading';
+  }
+
+  return { status: status(), nearest, reporting, answeredWithinKm };
+}
+
+export function useNearestMetar(centre: Centre): NearestReporting<MetarReport> & Metars {
+  const area = useArea(centre);
+  const metars = useMetars(area.airports);
+  return { ...metars, ...useNearest(centre, area, metars) };
+}
+
+export function useNearestTaf(centre: Centre): NearestReporting<TafReport> & LatestReports<TafReport> {
+  const area = useArea(centre);
+  const tafs = useTafs(area.airports);
+  return { ...tafs, ...useNearest(centre, area, tafs) };
+}
