@@ -1,17 +1,17 @@
-// The colours that a category can take.
+// The colours that a category can take: mid-tones, so that each shows on the cards of both themes.
 export const SWATCHES = {
-  green: '#15873F',
-  lime: '#9CCB3B',
-  teal: '#12A89D',
-  sky: '#62BDF2',
-  blue: '#2B5BF0',
-  violet: '#8B4FE0',
-  magenta: '#C81FB4',
-  pink: '#F590B8',
-  red: '#DC2A2A',
-  orange: '#F28A1F',
-  yellow: '#F5D631',
-  brown: '#96633A',
+  green: '#14863E',
+  lime: '#86B81E',
+  teal: '#0FA89C',
+  sky: '#45BDFF',
+  blue: '#2A6BF7',
+  violet: '#7B4FDB',
+  magenta: '#CF1FBA',
+  pink: '#F585B2',
+  red: '#E02828',
+  orange: '#F5820F',
+  yellow: '#DDB000',
+  brown: '#93552B',
 } as const;
 
 export type SwatchName = keyof typeof SWATCHES;
