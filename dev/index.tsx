@@ -1,6 +1,7 @@
 // The browser's entry point: hands the app stand-ins for what only a phone has.
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
+import { View } from 'react-native';
 import type { Services } from '../state/services';
 import { App } from '../ui/shell/App';
 import { databasesFor } from './databases';
@@ -17,8 +18,8 @@ const services: Services = {
 };
 
 registerRootComponent(() => (
-  <>
+  <View style={{ flex: 1 }}>
     {ribbon !== null && <Ribbon text={ribbon} />}
     <App services={services} />
-  </>
+  </View>
 ));

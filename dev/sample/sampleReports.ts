@@ -8,8 +8,6 @@ import { sampleNotams } from './sampleNotams';
 import { currentTaf } from './sampleTafs';
 import { type Reporter, reporterOf, type SampleStation } from './station';
 
-export type { SampleStation };
-
 /** `stations` is called once, when the first report is asked for. */
 export function sampleReports(stations: () => Promise<SampleStation[]>, now: () => number): ReportTexts {
   const stationsByCode = once(

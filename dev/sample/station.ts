@@ -1,5 +1,7 @@
 // How each sample station behaves: whether it reports, when, and in which national style.
 import type { Airport } from '../../core/airports/types';
+import { selectJson } from '../../core/storage/records';
+import type { SqlDatabase } from '../../core/storage/sql';
 import { HOUR_MS, MINUTE_MS } from '../../core/time/durations';
 import { between, chance } from './chance';
 
@@ -61,4 +63,13 @@ export function reporterOf(station: SampleStation): Reporter | null {
     offsetMs: (style === 'us' ? between(51, 56, `${icao} minute`) : europeanMinute) * MINUTE_MS,
     issuesTafs: chance(`${icao} forecasts`) < (TAF_SHARE[type] ?? 0),
   };
+}
+
+export function readSampleStations(airports: SqlDatabase): Promise<SampleStation[]> {
+  return selectJson(
+    airports,
+    `json_object('icao', icao, 'lat', lat, 'lon', lon, 'country', country, 'type', type,
+       'elevationFt', elevation_ft, 'reportChance', report_chance)`,
+    'airport',
+  );
 }
