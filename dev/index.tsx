@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { Services } from '../state/services';
 import { App } from '../ui/shell/App';
 import { databasesFor } from './databases';
+import { LeafletMap } from './map/LeafletMap';
 import { Ribbon } from './Ribbon';
 import { chosenWeather } from './weatherChoice';
 
@@ -12,7 +13,7 @@ const { name, source, ribbon } = chosenWeather();
 
 const services: Services = {
   weather: source,
-  MapView: null,
+  MapView: LeafletMap,
   databases: databasesFor(name),
   openSystemSettings: async () => window.alert("In a browser, allow location in this site's settings."),
 };

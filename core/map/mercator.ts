@@ -33,3 +33,8 @@ export function worldPoints(zoom: number): number {
 export function wrapLongitude(lon: number): number {
   return lon >= -180 && lon < 180 ? lon : ((((lon + 180) % 360) + 360) % 360) - 180;
 }
+
+/** The same meridian, on the copy of the world where it is within 180° of `nearLon`. */
+export function longitudeNear(lon: number, nearLon: number): number {
+  return lon + 360 * Math.round((nearLon - lon) / 360);
+}

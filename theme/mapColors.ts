@@ -1,0 +1,30 @@
+// The map's ground: calm and greyish, so that the category colours are the loudest thing on it.
+import { type Appearance, COLORS } from './colors';
+
+const light = {
+  land: COLORS.light.page,
+  sea: '#CBDADF',
+  coast: '#B3C4CB',
+  border: '#CFC4B0',
+  road: '#E7DECD',
+  airfield: '#E2D9C7',
+  label: COLORS.light.muted,
+  route: COLORS.light.accent,
+};
+
+export type MapColors = typeof light;
+
+const dark: MapColors = {
+  land: '#172D4F',
+  sea: '#07132B',
+  coast: '#274168',
+  border: '#34507A',
+  road: '#213A60',
+  airfield: '#27426B',
+  label: COLORS.dark.muted,
+  route: COLORS.dark.accent,
+};
+
+export const MAP_COLORS: Record<Appearance, MapColors> = { light, dark };
+
+export const ROUTE_WIDTH_POINTS = 3;
