@@ -1,5 +1,6 @@
 // The other names that the source's keywords give to airports, regions and countries.
 import { compact, uniq } from 'es-toolkit';
+import { NAMES_ITS_STATES } from '../../core/airports/place';
 import { foldWords } from '../../core/airports/search/fold';
 
 /** What people type for a country, and the source does not list. */
@@ -18,7 +19,7 @@ export const partsOf = (name: string): string[] => name.split(/\s*[(),/]\s*/).fi
 
 /** The short forms that people put after a city: US, USA and the ME of "Portland, ME". */
 export function placeCodes(country: string, isoRegion: string): string[] {
-  const state = /^(?:AU|BR|CA|US)-(\w+)$/.exec(isoRegion)?.[1];
+  const state = NAMES_ITS_STATES.includes(country) && /^..-(\w+)$/.exec(isoRegion)?.[1];
   return compact([country, COUNTRY_INITIALS[country], state]);
 }
 

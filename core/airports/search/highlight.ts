@@ -1,5 +1,6 @@
 // Shows why an airport matched: the query's words in its names as they are written, accents and all.
 import { compact, difference, maxBy, memoize, sumBy } from 'es-toolkit';
+import { shortPlace } from '../place';
 import { ABBREVIATIONS, foldCode, foldLetters, foldWords } from './fold';
 import { matchesMidWord, type SearchMatch } from './ranking';
 
@@ -37,9 +38,13 @@ function toParts(text: string, spans: readonly Pick<Span, 'from' | 'to'>[]): Tex
   const parts: TextPart[] = [];
   let offset = 0;
   for (const character of text) {
-    const end = offset + foldCharacter(character).length;
+    const letters = foldCharacter(character);
+    const end = offset + letters.length;
     // An accent or apostrophe folds to nothing, and goes with the letter before it.
-    const matched = spans.some(({ from, to }) => end > from && Math.min(offset, end - 1) < to);
+    const inside = spans.some(({ from, to }) => end > from && Math.min(offset, end - 1) < to);
+    const joinsTwo =
+      letters === ' ' && spans.some(({ to }) => to === offset) && spans.some(({ from }) => from === end);
+    const matched = inside || joinsTwo;
     const last = parts.at(-1);
     if (last?.matched === matched) last.text += character;
     else parts.push({ text: character, matched });
@@ -73,14 +78,14 @@ export function highlighter(query: string): Highlighter {
     if (codes.some((code) => code.startsWith(typedCode))) return undefined;
     if (otherNames.includes(typedCode)) return typedCode;
 
-    const shown = spansIn([airport.name, airport.city, airport.countryName].join()).map(({ word }) => word);
+    const shown = spansIn(`${airport.name} ${shortPlace(airport)}`).map(({ word }) => word);
     const unexplained = difference(words, [...shown, ...codes.map((code) => code.toLowerCase())]);
     if (!unexplained.length) return undefined;
     const worth = (name: string): number =>
       sumBy(spansIn(name), ({ word, startsWord }) =>
         unexplained.includes(word) ? 2 + Number(startsWord) : 0,
       );
-    return maxBy(compact([airport.region, ...otherNames]).filter(worth), worth);
+    return maxBy(compact([airport.city, airport.region, ...otherNames]).filter(worth), worth);
   }
 
   return {

@@ -7,6 +7,7 @@ import { closeSpellings } from './spelling';
 export const MIN_QUERY_LENGTH = 2;
 export const MAX_QUERY_LENGTH = 100;
 export const PAGE_SIZE = 30;
+export const TYPING_PAUSE_MS = 250;
 
 /** Words that people add to a name that lacks them: "gatwick international", "airports in peru". */
 const FILLER =
