@@ -1,39 +1,45 @@
 // The range of ceiling and of visibility that each category covers, in words.
 import type { Format } from '../units/format';
-import { type CategoryRules, FLIGHT_CATEGORIES, type FlightCategory, STANDARD_RULES } from './rules';
+import { limitOf, type Measure, sameLimits } from './limits';
+import { type CategoryRules, type FlightCategory, STANDARD_RULES } from './rules';
 
-export interface Band {
-  ceiling: string;
-  visibility: string;
-}
+const EMPTY_RANGE = 'not used';
+
+export const limitText = (limit: number, measure: Measure, format: Format): string =>
+  (measure === 'ceiling' ? format.height(limit) : format.visibilityLimit(limit)).text;
 
 /** MVFR reaches up to VFR's limit, whatever its own, because there is never a gap between them. */
-function describeRange(category: FlightCategory, limitOf: (category: FlightCategory) => string): string {
+function describeRange(
+  category: FlightCategory,
+  measure: Measure,
+  rules: CategoryRules,
+  format: Format,
+): string {
+  const limit = (name: FlightCategory): number => limitOf(rules, name, measure);
+  const text = (name: FlightCategory): string => limitText(limit(name), measure, format);
   switch (category) {
     case 'VFR':
-      return `above ${limitOf('VFR')}`;
+      return `above ${text('VFR')}`;
     case 'MVFR':
-      return `${limitOf('IFR')} to ${limitOf('VFR')}`;
+      return limit('IFR') <= limit('VFR') ? `${text('IFR')} to ${text('VFR')}` : EMPTY_RANGE;
     case 'IFR':
-      return `${limitOf('LIFR')} to under ${limitOf('IFR')}`;
+      return limit('LIFR') < limit('IFR') ? `${text('LIFR')} to under ${text('IFR')}` : EMPTY_RANGE;
     case 'LIFR':
-      return `under ${limitOf('LIFR')}`;
+      return limit('LIFR') > 0 ? `under ${text('LIFR')}` : EMPTY_RANGE;
   }
 }
 
 /** "500 ft to under 1,000 ft". VFR needs both ranges; either one is enough for the other categories. */
-export function describeBand(category: FlightCategory, rules: CategoryRules, format: Format): Band {
+export function describeBand(
+  category: FlightCategory,
+  rules: CategoryRules,
+  format: Format,
+): Record<Measure, string> {
   return {
-    ceiling: describeRange(category, (name) => format.height(rules[name].minCeilingFt).text),
-    visibility: describeRange(category, (name) => format.visibilityLimit(rules[name].minVisibilitySm).text),
+    ceiling: describeRange(category, 'ceiling', rules, format),
+    visibility: describeRange(category, 'visibility', rules, format),
   };
 }
 
 /** Colours alone do not make rules custom. */
-export function hasCustomLimits(rules: CategoryRules): boolean {
-  return FLIGHT_CATEGORIES.some(
-    (category) =>
-      rules[category].minCeilingFt !== STANDARD_RULES[category].minCeilingFt ||
-      rules[category].minVisibilitySm !== STANDARD_RULES[category].minVisibilitySm,
-  );
-}
+export const hasCustomLimits = (rules: CategoryRules): boolean => !sameLimits(rules, STANDARD_RULES);

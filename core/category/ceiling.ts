@@ -10,14 +10,15 @@ export interface Ceiling {
 
 export function ceilingOf({ layers, clearSky }: Sky): Ceiling {
   let ft = Infinity;
+  let lowestPossibleFt = Infinity;
   let skyReported = clearSky !== null;
-  let mayBeLower = false;
-  // Reports list layers from the ground up, so an unmeasured layer matters only before the first ceiling.
   for (const { cover, baseFtAgl } of layers) {
     skyReported ||= cover !== null;
     if (cover === 'FEW' || cover === 'SCT') continue;
-    if (cover !== null && baseFtAgl !== null) ft = Math.min(ft, baseFtAgl);
-    else if (cover !== null || baseFtAgl !== null) mayBeLower ||= ft === Infinity;
+    if (cover === null) lowestPossibleFt = Math.min(lowestPossibleFt, baseFtAgl ?? Infinity);
+    else if (baseFtAgl !== null) ft = Math.min(ft, baseFtAgl);
+    // Reports list layers from the ground up, so an unmeasured one matters only before the first ceiling.
+    else if (ft === Infinity) lowestPossibleFt = 0;
   }
-  return { ft, known: skyReported && !mayBeLower };
+  return { ft, known: skyReported && ft <= lowestPossibleFt };
 }

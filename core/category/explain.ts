@@ -1,9 +1,12 @@
 // Says in words why conditions have their category, and what the report leaves open.
+import { compact } from 'es-toolkit';
 import type { ClearSky, Sky, Visibility } from '../reports/types';
 import type { Format } from '../units/format';
+import { limitText } from './bands';
 import { ceilingOf } from './ceiling';
+import { limitOf, type Measure } from './limits';
 import { categoryAt, comparedVisibilitySm, rate } from './rate';
-import type { CategoryRules, FlightCategory } from './rules';
+import { type CategoryRules, type FlightCategory, RELATIONS } from './rules';
 
 export interface Explanation {
   /** "IFR: ceiling 800 ft is below 1,000 ft" */
@@ -14,78 +17,80 @@ export interface Explanation {
 
 type Conditions = Sky & Visibility;
 
-const RELATIONS: Record<FlightCategory, string> = {
-  VFR: 'above',
-  MVFR: 'at or below',
-  IFR: 'below',
-  LIFR: 'below',
-};
+interface Rated {
+  category: FlightCategory;
+  rules: CategoryRules;
+  format: Format;
+}
+
 const CLEAR_UP_TO_FT: Partial<Record<ClearSky, number>> = { CAVOK: 5000, NSC: 5000, NCD: 5000, CLR: 12_000 };
+/** A reported visibility is shown rounded down, by less than this. */
+const VISIBILITY_ROUNDING_SM = 0.1;
 
 /** The limit that puts a value in its category. Between a raised VFR limit and MVFR's own, it is VFR's. */
-function decidingLimit(
-  value: number,
-  category: FlightCategory,
-  limitOf: (category: FlightCategory) => number,
-): number {
-  return limitOf(category === 'MVFR' && value > limitOf('MVFR') ? 'VFR' : category);
+function decidingLimit(value: number, measure: Measure, { category, rules }: Rated): number {
+  const own = limitOf(rules, category, measure);
+  return value > own ? limitOf(rules, 'VFR', measure) : own;
 }
 
-function causes(
-  conditions: Conditions,
-  category: FlightCategory,
-  rules: CategoryRules,
-  format: Format,
-): string[] {
-  const ceiling = ceilingOf(conditions);
-  const visibilitySm = comparedVisibilitySm(conditions);
-  const found: string[] = [];
-  if (ceiling.ft === Infinity) {
-    if (ceiling.known && category === 'VFR') found.push('no ceiling');
-  } else if (categoryAt(ceiling.ft, Infinity, rules) === category && (ceiling.known || category !== 'VFR')) {
-    const limit = format.height(decidingLimit(ceiling.ft, category, (name) => rules[name].minCeilingFt));
-    found.push(`ceiling ${format.ceiling(conditions).text} is ${RELATIONS[category]} ${limit.text}`);
-  }
-  if (conditions.visibilitySm !== null && categoryAt(Infinity, visibilitySm, rules) === category) {
-    const reported = `visibility ${format.visibility(conditions.visibilitySm, conditions.visibilityBound).text}`;
-    const limitSm = decidingLimit(visibilitySm, category, (name) => rules[name].minVisibilitySm);
-    const beyondReport = visibilitySm === Infinity && limitSm >= conditions.visibilitySm;
-    found.push(
-      beyondReport
-        ? reported
-        : `${reported} is ${RELATIONS[category]} ${format.visibilityLimit(limitSm).text}`,
-    );
-  }
-  return found;
+/** Where rounding would have the figures contradict the words ("8 km is above 8 km"), only the limit is named. */
+function comparison(measure: Measure, value: number, shown: string, rated: Rated): string {
+  const limit = decidingLimit(value, measure, rated);
+  const shownLimit = limitText(limit, measure, rated.format);
+  const relation = `${RELATIONS[rated.category]} ${shownLimit}`;
+  const tooClose =
+    (shown === shownLimit && rated.category !== 'MVFR') ||
+    (measure === 'visibility' && value > limit && value - limit < VISIBILITY_ROUNDING_SM);
+  return tooClose ? `${measure} is just ${relation}` : `${measure} ${shown} is ${relation}`;
 }
 
-function caveats(conditions: Conditions, { VFR }: CategoryRules, format: Format): string[] {
-  const { visibilitySm, visibilityBound, clearSky, layers } = conditions;
-  const clearUpToFt = clearSky && layers.length === 0 ? CLEAR_UP_TO_FT[clearSky] : undefined;
-  const found: string[] = [];
-  if (!ceilingOf(conditions).known) found.push('The ceiling was not reported.');
-  if (visibilitySm === null) found.push('Visibility was not reported.');
-  if (clearUpToFt && VFR.minCeilingFt > clearUpToFt) {
-    found.push(
-      `${clearSky} vouches for the sky only up to ${format.height(clearUpToFt).text}; your limit is ${format.height(VFR.minCeilingFt).text}.`,
-    );
-  }
-  if (visibilitySm !== null && visibilityBound === 'orMore' && VFR.minVisibilitySm > visibilitySm) {
-    found.push(
-      `The report vouches for visibility only up to ${format.visibility(visibilitySm).text}; your limit is ${format.visibilityLimit(VFR.minVisibilitySm).text}.`,
-    );
-  }
-  return found;
+function ceilingCause(sky: Sky, rated: Rated): string | null {
+  const { category, rules, format } = rated;
+  const { ft, known } = ceilingOf(sky);
+  if (categoryAt(ft, Infinity, rules) !== category || (category === 'VFR' && !known)) return null;
+  return ft === Infinity ? 'no ceiling' : comparison('ceiling', ft, format.ceiling(sky).text, rated);
+}
+
+function visibilityCause(visibility: Visibility, rated: Rated): string | null {
+  const { category, rules, format } = rated;
+  const { visibilitySm, visibilityBound } = visibility;
+  const comparedSm = comparedVisibilitySm(visibility);
+  if (visibilitySm === null || categoryAt(Infinity, comparedSm, rules) !== category) return null;
+  const shown = format.visibility(visibilitySm, visibilityBound).text;
+  const beyondReport = comparedSm === Infinity && rules.VFR.minVisibilitySm >= Math.floor(visibilitySm);
+  return beyondReport ? `visibility is ${shown}` : comparison('visibility', comparedSm, shown, rated);
+}
+
+function skyCaveat(sky: Sky, { rules: { VFR }, format }: Rated): string | null {
+  const { ft, known } = ceilingOf(sky);
+  if (!known)
+    return ft === Infinity ? 'The ceiling was not reported.' : 'A lower cloud layer was not fully reported.';
+  const clearUpToFt = sky.clearSky && ft === Infinity && CLEAR_UP_TO_FT[sky.clearSky];
+  if (!clearUpToFt || VFR.minCeilingFt <= clearUpToFt) return null;
+  return `${sky.clearSky} vouches for the sky only up to ${format.height(clearUpToFt).text}; your limit is ${format.height(VFR.minCeilingFt).text}.`;
+}
+
+function visibilityCaveat(
+  { visibilitySm, visibilityBound }: Visibility,
+  { rules: { VFR }, format }: Rated,
+): string | null {
+  if (visibilitySm === null) return 'Visibility was not reported.';
+  if (visibilityBound !== 'orMore' || VFR.minVisibilitySm <= visibilitySm) return null;
+  return `The report vouches for visibility only up to ${format.visibility(visibilitySm).text}; your limit is ${format.visibilityLimit(VFR.minVisibilitySm).text}.`;
 }
 
 export function explainRating(conditions: Conditions, rules: CategoryRules, format: Format): Explanation {
   const { category, partial } = rate(conditions, rules);
   if (category === 'UNKNOWN')
     return { cause: 'No category: neither ceiling nor visibility was reported', caveats: [] };
-  const reasons = causes(conditions, category, rules, format).join(', and ') || 'no low cloud was measured';
-  const open = caveats(conditions, rules, format);
+  const rated = { category, rules, format };
+  const causes = compact([ceilingCause(conditions, rated), visibilityCause(conditions, rated)]);
   return {
-    cause: `${category}: ${reasons}`,
-    caveats: partial ? [...open, 'Conditions may be worse.'] : open,
+    cause: `${category}: ${causes.join(', and ')}`,
+    caveats: compact([
+      skyCaveat(conditions, rated),
+      visibilityCaveat(conditions, rated),
+      partial && 'Conditions may be worse.',
+    ]),
   };
 }

@@ -5,7 +5,7 @@ import type { Category, CategoryRules, FlightCategory } from './rules';
 
 export interface Rating {
   category: Category;
-  /** Ceiling or visibility is missing, so the true category may be worse. */
+  /** Ceiling or visibility is missing or only an upper bound, so the true category may be worse. */
   partial: boolean;
 }
 
@@ -28,10 +28,12 @@ export function categoryAt(ceilingFt: number, visibilitySm: number, rules: Categ
 }
 
 export function rate(conditions: Sky & Visibility, rules: CategoryRules): Rating {
+  const { visibilitySm, visibilityBound } = conditions;
   const ceiling = ceilingOf(conditions);
-  const visibilityKnown = conditions.visibilitySm !== null;
-  if (!visibilityKnown && !ceiling.known && ceiling.ft === Infinity)
-    return { category: 'UNKNOWN', partial: false };
   const category = categoryAt(ceiling.ft, comparedVisibilitySm(conditions), rules);
-  return { category, partial: category !== 'LIFR' && !(ceiling.known && visibilityKnown) };
+  // An upper bound on the ceiling can show that the weather is poor, but never that it is good.
+  if (category === 'VFR' && !ceiling.known && visibilitySm === null)
+    return { category: 'UNKNOWN', partial: false };
+  const complete = ceiling.known && visibilitySm !== null && visibilityBound !== 'lessThan';
+  return { category, partial: !complete && category !== 'LIFR' };
 }

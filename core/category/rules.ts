@@ -16,6 +16,14 @@ export interface CategoryRule {
   color: SwatchColor;
 }
 
+/** How a value stands to the limit of the category that it falls in. */
+export const RELATIONS: Record<FlightCategory, string> = {
+  VFR: 'above',
+  MVFR: 'at or below',
+  IFR: 'below',
+  LIFR: 'below',
+};
+
 export type CategoryRules = Record<FlightCategory, CategoryRule>;
 
 export const STANDARD_RULES: CategoryRules = {
