@@ -4,7 +4,7 @@ export interface Notam {
   icao: string;
   number: string;
   validFrom: number;
-  /** Null when permanent. */
+  /** Null when permanent, or when no end is stated. */
   validTo: number | null;
   permanent: boolean;
   /** The end is an estimate: the notice holds until it is cancelled or replaced. */

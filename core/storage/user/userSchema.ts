@@ -13,5 +13,11 @@ export const USER_MIGRATIONS = [
      only INTEGER PRIMARY KEY CHECK (only = 1), tempUnit TEXT, windUnit TEXT, visUnit TEXT, altUnit TEXT,
      pressureUnit TEXT, distUnit TEXT, timeZoneMode TEXT, refreshMin INTEGER
    );
+   CREATE TABLE notam_paste (icao TEXT PRIMARY KEY, pastedAt INTEGER NOT NULL, leftOut TEXT NOT NULL);
+   CREATE TABLE pasted_notam (
+     id TEXT PRIMARY KEY, icao TEXT NOT NULL, number TEXT NOT NULL, validFrom INTEGER NOT NULL, validTo INTEGER,
+     permanent INTEGER NOT NULL, estimatedEnd INTEGER NOT NULL, text TEXT NOT NULL, fetchedAt INTEGER NOT NULL
+   );
+   CREATE INDEX pasted_notam_airport ON pasted_notam (icao);
    CREATE TABLE unreadable_file (name TEXT PRIMARY KEY, userTold INTEGER NOT NULL)`,
 ];

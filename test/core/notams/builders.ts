@@ -1,0 +1,38 @@
+// Writes NOTAMs for the tests.
+export const icaoNotam = ({
+  heading = 'A0101/27 NOTAMN',
+  place = 'EDDM',
+  from = '2703010600',
+  to = '2703051800',
+  text = 'RWY 08L/26R CLSD',
+} = {}) =>
+  `${heading}\nQ) EDMM/QMRLC/IV/NBO/A /000/999/4821N01147E005\nA) ${place} B) ${from} C) ${to}\nE) ${text}`;
+
+export const march = (day: number, hour = 0, minute = 0) => Date.UTC(2027, 2, day, hour, minute);
+
+export const BULLETIN = `PRE-FLIGHT BULLETIN 01 MAR 2027
+
+DEPARTURE AERODROME
+EDDM - MUENCHEN
+---------------
+${icaoNotam()}
+
+A0102/27 NOTAMR A0090/27
+Q) EDMM/QWULW/IV/BO/AW/000/020/4821N01147E002
+A) EDDM EDMO
+B) 2703020000 C) 2704020000 EST
+D) MON-FRI 0800-1600
+E) UAS FLIGHTS WI 2NM OF ARP
+
+CTC TWR BEFORE START
+F) GND G) 400FT AGL
+
+DESTINATION
+KPDX (PORTLAND INTL)
+!PDX 03/012 PDX TWY B BTN TWY B2 AND
+TWY B4 CLSD 2703011400-2703012200
+!FDC 7/4410 PDX IAP PORTLAND INTL, PORTLAND, OR.
+ILS RWY 10R, AMDT 9... PROCEDURE NA. 2702101200-PERM
+
+END OF BULLETIN
+`;
