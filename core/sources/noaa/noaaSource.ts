@@ -73,7 +73,12 @@ export function createNoaaSource(options: NoaaOptions): WeatherSource {
 
   return {
     getMetars: (codes) => query('metar', codes, toMetar),
-    getAllMetars: () => get('/data/cache/metars.cache.csv.gz', readBulkRecords, toMetar),
+    async getAllMetars() {
+      const answer = await get('/data/cache/metars.cache.csv.gz', readBulkRecords, toMetar);
+      // An empty file must not pass for a world in which no station reports.
+      if (answer.reports.length === 0) throw new SourceError('garbled');
+      return answer;
+    },
     getMetarHistory: (codes, hours) => query('metar', codes, toMetar, `&hours=${Math.ceil(hours)}`),
     getTaf: (...codes) => query('taf', codes, toTaf),
     getNotams: async () => null,

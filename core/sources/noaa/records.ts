@@ -52,8 +52,7 @@ const BULK_COLUMNS = ['station_id', 'raw_text', 'observation_time', 'latitude', 
 export function readBulkRecords(body: Uint8Array): NoaaRecord[] {
   const [header = [], ...rows] = csvParseRows(new TextDecoder().decode(gunzipSync(body)));
   const columns = BULK_COLUMNS.map((name) => header.indexOf(name));
-  // An empty file must not pass for a world in which no station reports.
-  if (columns.includes(-1) || rows.length === 0) throw new SourceError('garbled');
+  if (columns.includes(-1)) throw new SourceError('garbled');
   return rows
     .filter((row) => row.length >= header.length)
     .map((row) => {
