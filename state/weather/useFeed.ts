@@ -38,7 +38,7 @@ export const sitesKey = (sites: readonly WeatherSite[]): string =>
 export function useFeed(
   subject: Subject,
   sites: readonly WeatherSite[],
-  { dataFrom, readFailed }: Shown,
+  { dataFrom, readFailed }: Shown = { dataFrom: null, readFailed: false },
 ): Feed {
   const { refresh } = useRuntime();
   const { refreshMin } = useSettings();

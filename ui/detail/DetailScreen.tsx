@@ -3,6 +3,7 @@ import { compact } from 'es-toolkit';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type Airport, AIRPORT_TYPE_NAMES } from '../../core/airports/types';
+import { useNoteOpened } from '../../state/search/useRecentAirports';
 import { useFormat } from '../../state/user/useSettings';
 import { useMetars, useTafs } from '../../state/weather/useLatest';
 import { space } from '../../theme';
@@ -39,6 +40,7 @@ function Detail({ airport }: { airport: Airport }): ReactElement {
   const metars = useMetars(sites);
   // Fetched with the METAR, so that an airport once opened has its forecast offline too.
   const tafs = useTafs(sites);
+  useNoteOpened(airport.icao);
   const refresh = useManualRefresh(metars.feed, tafs.feed);
   return (
     <Page

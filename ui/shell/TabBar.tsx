@@ -67,7 +67,7 @@ const useStyles = themedStyles((colors) => ({
   },
   tab: {
     flexGrow: 1,
-    minWidth: size.target + space.xs,
+    minWidth: '18%',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 1,

@@ -1,0 +1,83 @@
+// The favourites as a list that can be dragged into order.
+import { cloneElement, type ReactElement, useCallback, useMemo, useState } from 'react';
+import { type RefreshControlProps, StyleSheet, View } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import ReorderableList from 'react-native-reorderable-list';
+import { scheduleOnRN } from 'react-native-worklets';
+import type { LocatedFavourite } from '../../core/favourites/locateFavourites';
+import { useNow } from '../../state/useNow';
+import type { Metars } from '../../state/weather/useLatest';
+import { size, space } from '../../theme';
+import { usePageMargins, useTabBarEdges } from '../usePageMargins';
+import { FeedNotice } from '../weather/FeedNotice';
+import { FavouriteCard } from './FavouriteCard';
+import { useArranging } from './useArranging';
+
+const LIFTED = { opacity: 1 };
+const CARDS_ON_A_SCREEN = 6;
+
+interface FavouriteListProps {
+  favourites: readonly LocatedFavourite[];
+  metars: Metars;
+  refreshControl: ReactElement<RefreshControlProps>;
+}
+
+export function FavouriteList({ favourites, metars, refreshControl }: FavouriteListProps): ReactElement {
+  const { feed, latest, verdictOf } = metars;
+  const margins = usePageMargins();
+  const { paddingHorizontal } = margins;
+  const tabBarTop = useTabBarEdges().upper;
+  const arranging = useArranging();
+  const now = useNow();
+  const [dragging, setDragging] = useState(false);
+  const onGrab = useCallback(() => setDragging(true), []);
+  const onDragEnd = useCallback(() => {
+    'worklet';
+    scheduleOnRN(setDragging, false);
+  }, []);
+
+  // Only over the handles: anywhere else, an active pan would take the touch from Android's pull to refresh.
+  const dragPan = useMemo(
+    () =>
+      Gesture.Pan()
+        .activeOffsetY([-10, 10])
+        .hitSlop({ right: 0, width: paddingHorizontal + size.target + space.xs }),
+    [paddingHorizontal],
+  );
+
+  return (
+    <>
+      {(feed.offline || feed.failure) && (
+        <View style={[styles.notice, { paddingHorizontal }]}>
+          <FeedNotice feed={feed} />
+        </View>
+      )}
+      <ReorderableList
+        data={favourites as LocatedFavourite[]}
+        keyExtractor={({ icao }) => icao}
+        renderItem={({ item, index }) => (
+          <FavouriteCard
+            favourite={item}
+            position={index}
+            count={favourites.length}
+            report={latest.get(item.icao)?.report ?? null}
+            verdict={verdictOf(item.icao)}
+            now={now}
+            arranging={arranging}
+            onGrab={onGrab}
+          />
+        )}
+        onReorder={({ from, to }) => favourites[from] && arranging.move(favourites[from], to)}
+        onDragEnd={onDragEnd}
+        panGesture={dragPan}
+        cellAnimations={LIFTED}
+        autoscrollThresholdOffset={{ end: tabBarTop }}
+        refreshControl={cloneElement(refreshControl, { enabled: !dragging })}
+        initialNumToRender={CARDS_ON_A_SCREEN}
+        contentContainerStyle={margins}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ notice: { paddingBottom: space.md } });

@@ -1,0 +1,58 @@
+// Moving and removing favourites, whether by gesture, by menu or by a screen reader's actions.
+import { useMemo } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import type { LocatedFavourite } from '../../core/favourites/locateFavourites';
+import { useShowToast } from '../../state/toast';
+import { useFavouriteActions } from '../../state/user/useFavourites';
+import { lightImpact } from '../haptics';
+
+export interface Placed {
+  favourite: LocatedFavourite;
+  position: number;
+}
+
+export interface Arranging {
+  move(favourite: LocatedFavourite, to: number): void;
+  /** Offers to undo it, back to the same place. */
+  remove(placed: Placed): Promise<void>;
+}
+
+export function useArranging(): Arranging {
+  const { place, remove } = useFavouriteActions();
+  const showToast = useShowToast();
+  return useMemo(
+    () => ({
+      move(favourite, to) {
+        lightImpact();
+        AccessibilityInfo.announceForAccessibility(`${favourite.icao} is now number ${to + 1}`);
+        void place(favourite, to);
+      },
+      async remove({ favourite, position }) {
+        lightImpact();
+        const undo = { label: 'Undo', onPress: () => void place(favourite, position) };
+        if (await remove(favourite.icao)) showToast({ message: `${favourite.icao} removed`, action: undo });
+      },
+    }),
+    [place, remove, showToast],
+  );
+}
+
+export interface ArrangeAction {
+  name: 'up' | 'down' | 'remove';
+  label: string;
+  perform(): void;
+}
+
+export function arrangeActions(placed: Placed, count: number, { move, remove }: Arranging): ArrangeAction[] {
+  const { favourite, position } = placed;
+  const actions: (ArrangeAction | false)[] = [
+    position > 0 && { name: 'up', label: 'Move up', perform: () => move(favourite, position - 1) },
+    position < count - 1 && {
+      name: 'down',
+      label: 'Move down',
+      perform: () => move(favourite, position + 1),
+    },
+    { name: 'remove', label: 'Remove', perform: () => void remove(placed) },
+  ];
+  return actions.filter((action) => action !== false);
+}
