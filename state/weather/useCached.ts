@@ -26,6 +26,7 @@ export function useCached<Data>({
     queryFn: () => read(runtime),
     enabled: enabled && focused,
     placeholderData: keepPreviousData,
+    structuralSharing: false,
     // SQLite is the cache. Keeping each past view's rows as well would grow with every pan.
     gcTime: 0,
   });

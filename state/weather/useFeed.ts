@@ -1,7 +1,7 @@
 // A screen's one refreshing query: when the screen opens, at the user's interval, and on demand.
-import { useQuery } from '@tanstack/react-query';
+import { hashKey, type QueryClient, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useCallback, useMemo, useRef } from 'react';
+import { useCallback, useMemo } from 'react';
 import type { WeatherSite } from '../../core/airports/types';
 import type { RefreshFailure } from '../../core/refresh/refresher';
 import type { Subject } from '../../core/storage/cache/asked';
@@ -19,7 +19,7 @@ export interface Feed {
   offline: boolean;
   /** When what is on screen was last fetched. */
   dataFrom: number | null;
-  /** Asks the source, however recent the cache is. */
+  /** Asks the source for everything on the screen, however recent the cache is. */
   refreshNow(): Promise<void>;
 }
 
@@ -35,24 +35,29 @@ export const sitesKey = (sites: readonly WeatherSite[]): string =>
     .sort()
     .join();
 
+/** The refresh queries whose next run ignores the five-minute rule. */
+const forced = new Set<string>();
+
+async function refreshScreen(queryClient: QueryClient): Promise<void> {
+  const showing = { queryKey: ['refresh'], type: 'active' } as const;
+  for (const { queryHash } of queryClient.getQueryCache().findAll(showing)) forced.add(queryHash);
+  await queryClient.refetchQueries(showing);
+}
+
 export function useFeed(
   subject: Subject,
   sites: readonly WeatherSite[],
   { dataFrom, readFailed }: Shown = { dataFrom: null, readFailed: false },
 ): Feed {
-  const { refresh } = useRuntime();
+  const { refresh, queryClient } = useRuntime();
   const { refreshMin } = useSettings();
   const online = useIsOnline();
   const focused = useIsFocused();
-  const forceNext = useRef(false);
 
-  const { data, isFetching, refetch } = useQuery({
+  const { data, isFetching } = useQuery({
     queryKey: ['refresh', subject, useMemo(() => sitesKey(sites), [sites])],
-    queryFn: ({ signal }) => {
-      const force = forceNext.current;
-      forceNext.current = false;
-      return refresh(subject, sites, { force, signal });
-    },
+    queryFn: ({ queryKey, signal }) =>
+      refresh(subject, sites, { force: forced.delete(hashKey(queryKey)), signal }),
     enabled: focused && sites.length > 0,
     // The five-minute rule is kept for each airport in SQLite, so every occasion may ask.
     staleTime: 0,
@@ -61,12 +66,7 @@ export function useFeed(
     refetchInterval: ({ state }) => refreshMin > 0 && (state.data ? RETRY_AFTER_MIN : refreshMin) * MINUTE_MS,
   });
 
-  const refreshNow = useCallback(async () => {
-    forceNext.current = true;
-    await refetch();
-    forceNext.current = false;
-  }, [refetch]);
-
+  const refreshNow = useCallback(() => refreshScreen(queryClient), [queryClient]);
   const failure = readFailed ? 'storage' : (data ?? null);
   const offline = !online || failure === 'unreachable' || failure === 'refused';
   return useMemo(

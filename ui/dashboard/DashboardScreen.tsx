@@ -32,8 +32,8 @@ export function DashboardScreen(): ReactElement {
   const { data: favourites = NONE, isSuccess, isError, refetch } = useFavourites();
   const metars = useMetars(favourites);
   // Not shown here, but fetched so that every favourite has its forecast offline.
-  const tafFeed = useFeed('taf', favourites);
-  const refresh = useManualRefresh(metars.feed, tafFeed);
+  useFeed('taf', favourites);
+  const refresh = useManualRefresh(metars.feed);
   return (
     <Page title="Dashboard" actions={favourites.length > 0 && refresh.button}>
       {favourites.length > 0 ? (

@@ -41,7 +41,7 @@ function Detail({ airport }: { airport: Airport }): ReactElement {
   // Fetched with the METAR, so that an airport once opened has its forecast offline too.
   const tafs = useTafs(sites);
   useNoteOpened(airport.icao);
-  const refresh = useManualRefresh(metars.feed, tafs.feed);
+  const refresh = useManualRefresh(metars.feed);
   return (
     <Page
       back

@@ -1,10 +1,10 @@
 // A report as it was issued, ready to copy.
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Card } from '../Card';
 import { Section } from '../Section';
 import { Text } from '../Text';
 
-export function RawReport({ title, text }: { title: string; text: string }): ReactElement {
+export function RawReport({ title, text }: { title: string; text: ReactNode }): ReactElement {
   return (
     <Section title={title}>
       <Card>

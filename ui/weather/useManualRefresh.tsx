@@ -12,13 +12,13 @@ interface ManualRefresh {
   button: ReactElement;
 }
 
-export function useManualRefresh(...feeds: Feed[]): ManualRefresh {
+export function useManualRefresh({ refreshNow, refreshing }: Feed): ManualRefresh {
   const { accent, card } = useColors();
   // The list's own spinner pushes content down, so it shows only for a pull.
   const [pulled, setPulled] = useState(false);
   const refresh = async (): Promise<void> => {
     lightImpact();
-    await Promise.all(feeds.map((feed) => feed.refreshNow()));
+    await refreshNow();
   };
   const pull = (): void => {
     setPulled(true);
@@ -34,13 +34,6 @@ export function useManualRefresh(...feeds: Feed[]): ManualRefresh {
         progressBackgroundColor={card}
       />
     ),
-    button: (
-      <IconButton
-        icon={ArrowClockwiseIcon}
-        label="Refresh"
-        busy={feeds.some(({ refreshing }) => refreshing)}
-        onPress={refresh}
-      />
-    ),
+    button: <IconButton icon={ArrowClockwiseIcon} label="Refresh" busy={refreshing} onPress={refresh} />,
   };
 }

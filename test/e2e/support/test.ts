@@ -22,4 +22,15 @@ export const test = base.extend<{ noaa: FakeNoaa }>({
 
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).tap();
 
+/** Stars airports from Search, and ends on the Dashboard. */
+export async function addFavourites(page: Page, codes: readonly string[]) {
+  await openTab(page, 'Search');
+  for (const code of codes) {
+    await page.getByTestId('search-field').fill(code);
+    await page.getByRole('button', { name: `Add ${code} to favourites` }).tap();
+  }
+  await page.getByTestId('search-field').clear();
+  await openTab(page, 'Dashboard');
+}
+
 export { expect };
