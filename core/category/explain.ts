@@ -23,7 +23,12 @@ interface Rated {
   format: Format;
 }
 
-const CLEAR_UP_TO_FT: Partial<Record<ClearSky, number>> = { CAVOK: 5000, NSC: 5000, NCD: 5000, CLR: 12_000 };
+export const CLEAR_UP_TO_FT: Partial<Record<ClearSky, number>> = {
+  CAVOK: 5000,
+  NSC: 5000,
+  NCD: 5000,
+  CLR: 12_000,
+};
 /** A reported visibility is shown rounded down, by less than this. */
 const VISIBILITY_ROUNDING_SM = 0.1;
 
