@@ -7,7 +7,7 @@ import { longitudeNear } from '../../core/map/mercator';
 import { type MapMarker, MARKER_SIZES } from '../../core/map/types';
 import { type Appearance, size } from '../../theme';
 import { MAP_COLORS, ROUTE_WIDTH_POINTS } from '../../theme/mapColors';
-import { markerImage, markerLevel, type Sign, SIGN_LEVELS } from '../../ui/map/markerImages';
+import { markerImage, markerLevel, type Sign, SIGN_LEVEL } from '../../ui/map/markerImages';
 
 /** Leaflet adds a marker's height on screen to its z-index, so levels must be further apart than that. */
 const Z_PER_LEVEL = 100_000;
@@ -57,7 +57,7 @@ export class Overlays {
   showSign(sign: Sign, position: Position, appearance: Appearance): () => void {
     const pin = new Marker(this.inView(position), {
       icon: iconOf(SIGN_IMAGES[sign][appearance], size.target),
-      zIndexOffset: SIGN_LEVELS[sign] * Z_PER_LEVEL,
+      zIndexOffset: SIGN_LEVEL * Z_PER_LEVEL,
       alt: sign === 'user' ? 'Your position' : '',
       interactive: false,
       keyboard: false,

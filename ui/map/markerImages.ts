@@ -6,11 +6,11 @@ import type { MapMarker, MarkerLook } from '../../core/map/types';
 /** The ring about the selected airport, or the dot where the user is. */
 export type Sign = keyof typeof SIGN_IMAGES;
 
-export const SIGN_LEVELS: Record<Sign, number> = { user: 1, halo: 3 };
+export const SIGN_LEVEL = 1;
 
-/** Airports cover the user's dot, and the selected one covers its halo. */
+/** Signs lie under every airport, so that they take no taps from one. */
 export function markerLevel({ selected }: MapMarker): number {
-  return SIGN_LEVELS[selected ? 'halo' : 'user'] + 1;
+  return SIGN_LEVEL + (selected ? 2 : 1);
 }
 
 /** For maps. Anywhere else, use MarkerIcon. */
