@@ -14,16 +14,16 @@ const RIM_POINTS = { solid: 1.25, hollow: 0.5 };
 const HOLLOW_BAND_POINTS = 2.25;
 const NO_DATA_SCALE = 0.8;
 
+export const AIRLINER =
+  'M0-9.8C1-9.8 1.4-8.2 1.4-7V-3.2L9 1.8V3.4L1.4 1.2 1.1 5.8 3.5 7.8V9L0 8.1-3.5 9V7.8L-1.1 5.8-1.4 1.2-9 3.4V1.8L-1.4-3.2V-7C-1.4-8.2-1-9.8 0-9.8Z';
+
 const filled = (d: string, turnDeg = 0): string =>
   `<path d="${d}" stroke-width="0.7" transform="rotate(${turnDeg})"/>`;
 const stroked = (d: string, width: number): string => `<path d="${d}" fill="none" stroke-width="${width}"/>`;
 
 /** An airliner, a control tower, a light aircraft, and the H and the anchor of aeronautical charts. */
 const ICONS: Record<AirportType, string> = {
-  large: filled(
-    'M0-9.8C1-9.8 1.4-8.2 1.4-7V-3.2L9 1.8V3.4L1.4 1.2 1.1 5.8 3.5 7.8V9L0 8.1-3.5 9V7.8L-1.1 5.8-1.4 1.2-9 3.4V1.8L-1.4-3.2V-7C-1.4-8.2-1-9.8 0-9.8Z',
-    45,
-  ),
+  large: filled(AIRLINER, 45),
   medium: filled('M-6.2-5.2H6.2L4.4-0.6H-4.4ZM-2 1.4H2L2.7 8.6H-2.7Z') + stroked('M0-5.5V-8.8', 1.7),
   small:
     filled(
