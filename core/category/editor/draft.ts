@@ -1,4 +1,5 @@
 // The editor's form as a value: the rules that it was filled with, and what has been typed over them.
+import { isEqual } from 'es-toolkit';
 import { limitOf, type Measure, MEASURES, withLimit } from '../limits';
 import { type Palette, withPalette } from '../presets';
 import { type CategoryRules, FLIGHT_CATEGORIES, type FlightCategory } from '../rules';
@@ -67,7 +68,7 @@ export function readEntry({ filled }: Draft, { category, measure, text }: Entry,
   if ('fault' in reading) return reading;
   const alike = [category, ...FLIGHT_CATEGORIES]
     .map((name) => limitOf(filled, name, measure))
-    .find((limit) => unit.write(limit) === unit.write(reading.value));
+    .find((limit) => isEqual(readLimit(unit.write(limit), unit), reading));
   return { value: alike ?? reading.value };
 }
 
