@@ -1,0 +1,1 @@
+export { CloudsScreen as default } from '../../../ui/clouds/CloudsScreen';

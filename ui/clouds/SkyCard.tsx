@@ -1,0 +1,55 @@
+// Cloud View's lead card: the report's age, ceiling, visibility and category over the side view.
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Verdict } from '../../core/category/verdict';
+import { skyWords } from '../../core/clouds/skyWords';
+import type { MetarReport } from '../../core/reports/types';
+import { useFormat } from '../../state/user/useSettings';
+import { space } from '../../theme';
+import { RowsCard } from '../Card';
+import { Reading } from '../Reading';
+import { Text } from '../Text';
+import { CategoryBadge } from '../weather/CategoryBadge';
+import { Hazards } from '../weather/Hazards';
+import { ObservedLine } from '../weather/ObservedLine';
+import { SideView } from './SideView';
+
+export function SkyCard({ report, verdict }: { report: MetarReport; verdict: Verdict }): ReactElement {
+  const format = useFormat();
+  const { headline, caption } = skyWords(report, format);
+  return (
+    <RowsCard>
+      <View style={styles.words}>
+        <ObservedLine report={report} />
+        <View style={styles.readings}>
+          <Reading label="Ceiling" quantity={format.ceiling(report)} />
+          <Reading
+            label="Visibility"
+            quantity={format.visibility(report.visibilitySm, report.visibilityBound)}
+            style={styles.last}
+          />
+          <CategoryBadge verdict={verdict} />
+        </View>
+        <Hazards conditions={report} />
+      </View>
+      <SideView sky={report} headline={headline} stale={verdict.stale || verdict.gap === 'tooOld'} />
+      {caption !== null && (
+        <Text variant="secondary" tone="body" style={styles.words}>
+          {caption}
+        </Text>
+      )}
+    </RowsCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { padding: space.lg, gap: space.sm },
+  readings: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.xl,
+    rowGap: space.sm,
+  },
+  last: { flexGrow: 1 },
+});

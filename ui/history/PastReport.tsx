@@ -1,0 +1,63 @@
+// One METAR in History: when it was observed, its category at the time, and its text.
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { metarVerdict } from '../../core/category/verdict';
+import type { MetarReport } from '../../core/reports/types';
+import { formatAge } from '../../core/time/formatTime';
+import { useRules } from '../../state/user/useRules';
+import { useFormat } from '../../state/user/useSettings';
+import { space } from '../../theme';
+import { Reading } from '../Reading';
+import { Text } from '../Text';
+import { CategoryBadge } from '../weather/CategoryBadge';
+import { Hazards } from '../weather/Hazards';
+
+export const PastReport = memo(function PastReport({
+  report,
+  now,
+}: {
+  report: MetarReport;
+  now: number;
+}): ReactElement {
+  const { observedAt, status, visibilitySm, visibilityBound } = report;
+  const format = useFormat();
+  return (
+    <View testID="past-report" style={styles.report}>
+      <View style={styles.header}>
+        <View accessible style={styles.when}>
+          <Text variant="figure">{format.time(observedAt, now)}</Text>
+          <Text variant="small">{formatAge(observedAt, now)}</Text>
+        </View>
+        <CategoryBadge verdict={metarVerdict(report, useRules(), observedAt)} />
+      </View>
+      {status === 'decoded' && (
+        <View style={styles.readings}>
+          <Reading label="Ceiling" quantity={format.ceiling(report)} style={styles.reading} />
+          <Reading
+            label="Visibility"
+            quantity={format.visibility(visibilitySm, visibilityBound)}
+            style={styles.reading}
+          />
+          <Reading label="Wind" quantity={format.wind(report)} />
+        </View>
+      )}
+      {status === 'undecodable' && (
+        <Text variant="control" tone="caution">
+          Could not decode
+        </Text>
+      )}
+      <Hazards conditions={report} />
+      <Text variant="raw" tone="muted" selectable>
+        {report.raw}
+      </Text>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  report: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.betweenCards },
+  header: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  when: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
+  readings: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  reading: { minWidth: '27%' },
+});
