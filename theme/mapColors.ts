@@ -3,9 +3,8 @@ import { type Appearance, COLORS } from './colors';
 
 const light = {
   land: COLORS.light.page,
-  sea: '#CBDADF',
-  coast: '#B3C4CB',
-  border: '#CFC4B0',
+  sea: '#C6D7DD',
+  border: '#BFB29A',
   road: '#E7DECD',
   airfield: '#E2D9C7',
   label: COLORS.light.muted,
@@ -15,10 +14,9 @@ const light = {
 export type MapColors = typeof light;
 
 const dark: MapColors = {
-  land: '#172D4F',
+  land: '#193155',
   sea: '#07132B',
-  coast: '#274168',
-  border: '#34507A',
+  border: '#41608F',
   road: '#213A60',
   airfield: '#27426B',
   label: COLORS.dark.muted,

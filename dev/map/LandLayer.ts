@@ -9,6 +9,32 @@ const TILE_POINTS = 256;
 const PAINTED_POINTS = TILE_POINTS + 2;
 const FINEST_DETAIL_POINTS = 1;
 
+/** A bit for each side of the tile that a point lies beyond. */
+function sidesBeyond(x: number, y: number): number {
+  return (x < 0 ? 1 : x > PAINTED_POINTS ? 2 : 0) | (y < 0 ? 4 : y > PAINTED_POINTS ? 8 : 0);
+}
+
+/** A continent has 10,000 points. This leaves out those too close to tell apart, and runs that are off the tile. */
+function addOutline(path: Path2D, points: Float64Array, left: number, top: number, scale: number): void {
+  let x = (points[0]! - left) * scale;
+  let y = (points[1]! - top) * scale;
+  let [penX, penY] = [x, y];
+  path.moveTo(x, y);
+  for (let index = 2; index < points.length; index += 2) {
+    const nextX = (points[index]! - left) * scale;
+    const nextY = (points[index + 1]! - top) * scale;
+    const offTile = sidesBeyond(penX, penY) & sidesBeyond(x, y) & sidesBeyond(nextX, nextY);
+    if (!offTile && Math.abs(x - penX) + Math.abs(y - penY) >= FINEST_DETAIL_POINTS) {
+      path.lineTo(x, y);
+      penX = x;
+      penY = y;
+    }
+    x = nextX;
+    y = nextY;
+  }
+  path.lineTo(x, y);
+}
+
 function trace(outlines: readonly Outline[], tile: Coords): Path2D {
   const path = new Path2D();
   const scale = worldPoints(tile.z);
@@ -19,19 +45,7 @@ function trace(outlines: readonly Outline[], tile: Coords): Path2D {
     for (const outline of outlines) {
       if (outline.right < left || outline.left > left + span) continue;
       if (outline.bottom < top || outline.top > top + span) continue;
-      const { points } = outline;
-      let lastX = Infinity;
-      let lastY = Infinity;
-      for (let index = 0; index < points.length; index += 2) {
-        const x = (points[index]! - left) * scale;
-        const y = (points[index + 1]! - top) * scale;
-        const tooFine = Math.abs(x - lastX) + Math.abs(y - lastY) < FINEST_DETAIL_POINTS;
-        if (tooFine && index < points.length - 2) continue;
-        if (index === 0) path.moveTo(x, y);
-        else path.lineTo(x, y);
-        lastX = x;
-        lastY = y;
-      }
+      addOutline(path, outline.points, left, top, scale);
     }
   }
   return path;
@@ -50,18 +64,17 @@ export class LandLayer extends GridLayer {
     const canvas = document.createElement('canvas');
     canvas.width = canvas.height = Math.round(PAINTED_POINTS * devicePixelRatio);
     canvas.style.width = `${PAINTED_POINTS}px`;
+    // In a world view, Antarctica runs on to the foot of the screen.
+    if (tile.y === 2 ** tile.z - 1) canvas.style.borderBottom = `100vh solid ${colors.land}`;
 
     const pen = canvas.getContext('2d', { alpha: false })!;
     pen.scale(canvas.width / PAINTED_POINTS, canvas.height / PAINTED_POINTS);
     pen.fillStyle = colors.sea;
     pen.fillRect(0, 0, PAINTED_POINTS, PAINTED_POINTS);
-    const coasts = trace(outlines.coasts, tile);
     pen.fillStyle = colors.land;
-    pen.fill(coasts);
+    pen.fill(trace(outlines.coasts, tile));
     // A line of one pixel takes the canvas's quick path.
     pen.lineWidth = PAINTED_POINTS / canvas.width;
-    pen.strokeStyle = colors.coast;
-    pen.stroke(coasts);
     pen.strokeStyle = colors.border;
     pen.stroke(trace(outlines.borders, tile));
 

@@ -20,6 +20,10 @@ export interface Outlines {
 
 type Atlas = Topology<{ land: GeometryCollection; countries: GeometryCollection }>;
 
+const POLE_LAT = -89;
+/** Below the map's edge, which the lowest tiles lap over. */
+const POLE_Y = 2;
+
 function project(line: LonLat[]): Outline {
   const points = new Float64Array(line.length * 2);
   const outline = { points, left: Infinity, right: -Infinity, top: Infinity, bottom: -Infinity };
@@ -27,7 +31,7 @@ function project(line: LonLat[]): Outline {
   line.forEach((place, index) => {
     lon = longitudeNear(place[0]!, lon);
     const x = (points[index * 2] = mercatorX(lon));
-    const y = (points[index * 2 + 1] = mercatorY(place[1]!));
+    const y = (points[index * 2 + 1] = place[1]! < POLE_LAT ? POLE_Y : mercatorY(place[1]!));
     outline.left = Math.min(outline.left, x);
     outline.right = Math.max(outline.right, x);
     outline.top = Math.min(outline.top, y);
