@@ -1,12 +1,13 @@
 // An airport in Search: its codes, name and place, with what matched marked in each.
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { Text as NativeText, View } from 'react-native';
+import { Text as NativeText } from 'react-native';
 import { shortPlace } from '../../core/airports/place';
 import type { Highlighter, TextPart } from '../../core/airports/search/highlight';
 import type { SearchMatch } from '../../core/airports/search/ranking';
 import type { Verdict } from '../../core/category/verdict';
 import { themedStyles } from '../../theme';
 import { AirportRow } from '../airports/AirportRow';
+import { BadgeLine } from '../airports/BadgeLine';
 import { StarButton } from '../airports/StarButton';
 import { Text } from '../Text';
 
@@ -59,36 +60,26 @@ const Names = memo(function Names({ match, highlight }: WordsProps): ReactElemen
   );
 });
 
-export function ResultRow({ verdict, ...words }: WordsProps & { verdict: Verdict }): ReactElement {
-  const styles = useStyles();
-  const { airport } = words.match;
-  // When weather could not be loaded, the notice above the list says so once.
-  const known = verdict.gap !== 'loading' && verdict.gap !== 'notLoaded';
+export function ResultWords({ verdict, ...words }: WordsProps & { verdict?: Verdict }): ReactElement {
+  return (
+    <>
+      <BadgeLine verdict={verdict}>
+        <Codes {...words} />
+      </BadgeLine>
+      <Names {...words} />
+    </>
+  );
+}
+
+export function ResultRow(props: WordsProps & { verdict: Verdict }): ReactElement {
+  const { airport } = props.match;
   return (
     <AirportRow icao={airport.icao} after={<StarButton airport={airport} />}>
-      <View style={styles.firstLine}>
-        <Codes {...words} />
-        {known && (
-          <View style={styles.badge}>
-            <CategoryBadge verdict={verdict} />
-          </View>
-        )}
-      </View>
-      <Names {...words} />
+      <ResultWords {...props} />
     </AirportRow>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  firstLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space.sm,
-    marginBottom: space.xs,
-  },
-  // It takes no height of its own, so that no row moves under the thumb when the weather arrives.
-  badge: { marginVertical: -space.xs },
   match: { color: colors.accent, backgroundColor: colors.accentTint },
 }));

@@ -3,18 +3,16 @@ import { useFocusEffect } from 'expo-router';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { XCircleIcon } from 'phosphor-react-native/src/icons/XCircle';
 import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
-import { ActivityIndicator, type TextInput, View } from 'react-native';
+import { ActivityIndicator, type TextInput } from 'react-native';
 import { MAX_QUERY_LENGTH } from '../../core/airports/search/search';
 import type { Search } from '../../state/search/useSearch';
 import { motionMs, radius, size, space, themedStyles, useColors } from '../../theme';
 import { Icon } from '../Icon';
 import { TextField } from '../TextField';
 import { Touchable } from '../Touchable';
-import { usePageMargins } from '../usePageMargins';
 
-export function SearchField({ search }: { search: Search }): ReactElement {
+export function SearchField({ search, autoFocus }: { search: Search; autoFocus?: boolean }): ReactElement {
   const styles = useStyles();
-  const { paddingHorizontal } = usePageMargins();
   const input = useRef<TextInput>(null);
   // The keyboard would else stay up over the airport that was opened.
   useFocusEffect(useCallback(() => () => input.current?.blur(), []));
@@ -25,33 +23,32 @@ export function SearchField({ search }: { search: Search }): ReactElement {
   }
 
   return (
-    <View style={[styles.bar, { paddingHorizontal }]}>
-      <TextField
-        ref={input}
-        testID="search-field"
-        role="searchbox"
-        label="Search airports"
-        placeholder="Code, name, city or country"
-        icon={MagnifyingGlassIcon}
-        value={search.text}
-        onChangeText={search.type}
-        onSubmitEditing={({ nativeEvent }) => search.submit(nativeEvent.text)}
-        maxLength={MAX_QUERY_LENGTH}
-        autoCapitalize="none"
-        enterKeyHint="search"
-        wellStyle={styles.well}
-        after={
-          <>
-            {search.searching && <LateSpinner />}
-            {search.text !== '' && (
-              <Touchable aria-label="Clear search" onPress={clear} style={styles.clear}>
-                <Icon glyph={XCircleIcon} weight="fill" />
-              </Touchable>
-            )}
-          </>
-        }
-      />
-    </View>
+    <TextField
+      ref={input}
+      testID="search-field"
+      role="searchbox"
+      label="Search airports"
+      placeholder="Code, name, city or country"
+      icon={MagnifyingGlassIcon}
+      value={search.text}
+      onChangeText={search.type}
+      onSubmitEditing={({ nativeEvent }) => search.submit(nativeEvent.text)}
+      maxLength={MAX_QUERY_LENGTH}
+      autoFocus={autoFocus}
+      autoCapitalize="none"
+      enterKeyHint="search"
+      wellStyle={styles.well}
+      after={
+        <>
+          {search.searching && <LateSpinner />}
+          {search.text !== '' && (
+            <Touchable aria-label="Clear search" onPress={clear} style={styles.clear}>
+              <Icon glyph={XCircleIcon} weight="fill" />
+            </Touchable>
+          )}
+        </>
+      }
+    />
   );
 }
 
@@ -67,7 +64,6 @@ function LateSpinner(): ReactElement | null {
 }
 
 const useStyles = themedStyles((colors) => ({
-  bar: { paddingBottom: space.md },
   well: {
     paddingLeft: space.lg,
     paddingRight: space.xs,

@@ -8,12 +8,14 @@ import { Button } from '../Button';
 import { Page } from '../Page';
 import { Section } from '../Section';
 import { ReadFailedCard } from '../StateCard';
+import { usePageMargins } from '../usePageMargins';
 import { ResultList } from './ResultList';
 import { NoMatchCard, StartCard } from './SearchCards';
 import { SearchField } from './SearchField';
 
 export function SearchScreen(): ReactElement {
   const search = useSearch();
+  const { paddingHorizontal } = usePageMargins();
   const recent = useRecentAirports();
   const { result, failed } = search;
   const matches = useMemo(() => {
@@ -51,7 +53,9 @@ export function SearchScreen(): ReactElement {
 
   return (
     <Page title="Search">
-      <SearchField search={search} />
+      <View style={[styles.field, { paddingHorizontal }]}>
+        <SearchField search={search} />
+      </View>
       <ResultList matches={matches} matchedText={result?.matchedText ?? ''} onEndReached={search.showMore}>
         {heading()}
       </ResultList>
@@ -60,6 +64,7 @@ export function SearchScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  field: { paddingBottom: space.md },
   // The button's touch area takes the place of the gap under a heading.
   recent: { flexDirection: 'row', alignItems: 'baseline', marginBottom: -space.sm },
   recentTitle: { flex: 1 },
