@@ -9,5 +9,11 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 25_000 },
   reporter: 'list',
-  use: { ...phone, launchOptions, baseURL: process.env.CEILO_URL, screenshot: 'only-on-failure' },
+  use: {
+    ...phone,
+    launchOptions,
+    actionTimeout: 30_000,
+    baseURL: process.env.CEILO_URL,
+    screenshot: 'only-on-failure',
+  },
 });

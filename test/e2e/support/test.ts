@@ -7,7 +7,10 @@ const LOOPBACK = /^(blob:|data:|https?:\/\/(127\.0\.0\.1|localhost)[:/])/;
 export const test = base.extend<{ noaa: FakeNoaa }>({
   page: async ({ page }, provide) => {
     const problems: string[] = [];
-    page.on('pageerror', (error) => problems.push(error.message));
+    page.on('pageerror', (error) => {
+      problems.push(error.stack ?? error.message);
+      void page.close();
+    });
     page.on('request', (request) => LOOPBACK.test(request.url()) || problems.push(request.url()));
     await provide(page);
     expect(problems).toEqual([]);
