@@ -5,7 +5,7 @@ import { useAppearance } from './useTheme';
 const light = {
   zenith: '#86BDEB',
   horizon: '#DDEEF9',
-  /** For a sky that is old or not known. */
+  /** For a sky that is old, murky or not known. */
   dullZenith: '#BCC5D0',
   dullHorizon: '#E4E8EC',
   cloudTop: '#FFFFFF',

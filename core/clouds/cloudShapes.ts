@@ -30,7 +30,7 @@ const OKTAS: Record<CloudCover, [number, number][]> = {
 };
 const BILLOW_PT = 24;
 /** How far a cloud's rounded end reaches beyond its base. */
-const BULGE_PT = 5;
+const BULGE_PT = 3;
 
 /** `mirrored` keeps neighbouring layers from lining up. An unknown cover may fill the sky. */
 export function cloudExtents(cover: CloudCover | null, { left, right }: Extent, mirrored: boolean): Extent[] {

@@ -1,7 +1,9 @@
 // Lays out Cloud View: the scale, a band for each layer of known height, and the ceiling line. Lengths are points.
 import { compact, sortBy, uniq } from 'es-toolkit';
 import { ceilingOf } from '../category/ceiling';
-import type { CloudLayer, Sky } from '../reports/types';
+import { STANDARD_RULES } from '../category/rules';
+import type { Verdict } from '../category/verdict';
+import type { CloudLayer, Sky, Visibility } from '../reports/types';
 import type { Settings } from '../settings/settings';
 import { formatHeight } from '../units/quantities';
 import { CLOUD_HEIGHT_PT, cloudExtents, cloudPath, type Extent, middleOfWidest } from './cloudShapes';
@@ -42,6 +44,13 @@ const LABEL_MARGIN = 4;
 const GROUND_HEIGHT = 36;
 
 const heightOf = ({ type }: CloudLayer): number => (type === 'none' ? CLOUD_HEIGHT_PT : TOWER_HEIGHT);
+
+/** A blue sky would flatter a report that is old, has no sure ceiling, or tells of murk. */
+export function isDull(report: Sky & Visibility, { stale, gap }: Verdict): boolean {
+  const murky = (report.visibilitySm ?? Infinity) < STANDARD_RULES.IFR.minVisibilitySm;
+  const obscured = report.layers.some(({ cover }) => cover === 'VV');
+  return stale || gap !== null || !ceilingOf(report).known || murky || obscured;
+}
 
 export function skyScene(sky: Sky, width: number, unit: Settings['altUnit']): SkyScene {
   const layers = sortBy(

@@ -2,7 +2,8 @@
 import { range } from 'es-toolkit';
 import type { Rating } from '../category/rate';
 import { ratedVerdict, verdictName } from '../category/verdict';
-import { type Hazard, HAZARD_NAMES } from '../reports/hazards';
+import type { Hazard } from '../reports/hazards';
+import { nameHazards } from './periodWords';
 import type { Interval } from './spans';
 import { type TimeScale, xOf } from './timeScale';
 
@@ -26,6 +27,15 @@ export function barBox({ from, to }: Interval, scale: TimeScale, lane: Lane): Bo
   return { ...lane, x, width: Math.max(MIN_BAR_PT, xOf(to, scale) - x) };
 }
 
+/** The wider side of a box that a line at `lineX` may cut, so that its label is not struck out. */
+export function clearOf(lineX: number | undefined, box: Box): Box {
+  const right = box.x + box.width;
+  if (lineX === undefined || lineX <= box.x || lineX >= right) return box;
+  return lineX - box.x > right - lineX
+    ? { ...box, width: lineX - box.x }
+    : { ...box, x: lineX, width: right - lineX };
+}
+
 /** The category's name, or on a narrow bar its initial. */
 export function barLabel(rating: Rating, width: number): string | undefined {
   const name = verdictName(ratedVerdict(rating));
@@ -35,8 +45,7 @@ export function barLabel(rating: Rating, width: number): string | undefined {
 
 /** Every hazard's name, or the gravest and a count of the rest, or on a narrow bar a warning mark. */
 export function hazardLabel(hazards: Hazard[], width: number): string {
-  const names = hazards.map((hazard) => HAZARD_NAMES[hazard]);
-  const labels = [names.join(', '), `${names[0]} +${names.length - 1}`];
+  const labels = [nameHazards(hazards), `${nameHazards(hazards.slice(0, 1))} +${hazards.length - 1}`];
   return labels.find((label) => label.length * LETTER_PT <= width) ?? '!';
 }
 

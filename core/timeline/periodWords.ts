@@ -1,9 +1,9 @@
 // A TAF's periods and its timeline in words.
-import { compact, upperFirst } from 'es-toolkit';
+import { compact, uniq, upperFirst } from 'es-toolkit';
 import type { Rating } from '../category/rate';
 import { ratedVerdict, spokenVerdict } from '../category/verdict';
 import { type DecodedRow, describeSky, describeWind } from '../reports/decodedRows';
-import { HAZARD_NAMES } from '../reports/hazards';
+import { type Hazard, HAZARD_NAMES } from '../reports/hazards';
 import type { TafPeriod } from '../reports/types';
 import { describeWeather } from '../reports/weatherWords';
 import type { Format } from '../units/format';
@@ -30,11 +30,11 @@ export function describeChange({ change, probability }: TafPeriod): string {
   );
 }
 
-/** "14:00 to 18:00 UTC", "22:00 to 23 Aug 04:00 UTC". A day or a zone that both ends share is named once. */
+/** "14:00 to 18:00 UTC", "22 Aug 22:00 to 23 Aug 04:00 UTC". What both ends share is named once. */
 export function describeInterval({ from, to }: Interval, now: number, format: Format): string {
   const [today, firstDay, lastDay] = [now, from, to].map((time) => format.day(time, now));
   return compact([
-    firstDay !== today && firstDay,
+    (firstDay !== today || lastDay !== today) && firstDay,
     format.clock(from),
     format.zone(from) !== format.zone(to) && format.zone(from),
     'to',
@@ -65,6 +65,12 @@ export function periodRows(period: TafPeriod, format: Format): PeriodRow[] {
   ]);
 }
 
+export function nameHazards(hazards: Hazard[]): string {
+  return uniq(hazards)
+    .map((hazard) => HAZARD_NAMES[hazard])
+    .join(', ');
+}
+
 /** The timeline for a screen reader. */
 export function describeTimeline(timeline: TafTimeline, now: number, format: Format): string {
   const lane = <Value>(name: string, spans: Span<Value>[], say: (value: Value) => string): string | false =>
@@ -75,6 +81,6 @@ export function describeTimeline(timeline: TafTimeline, now: number, format: For
     'Forecast timeline.',
     lane('Prevailing', timeline.prevailing, sayRating),
     lane('Temporary or possible', timeline.temporary, sayRating),
-    lane('Hazards', timeline.hazards, (hazards) => hazards.map((hazard) => HAZARD_NAMES[hazard]).join(', ')),
+    lane('Hazards', timeline.hazards, nameHazards),
   ]).join(' ');
 }

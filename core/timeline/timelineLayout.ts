@@ -8,8 +8,6 @@ import { type TimeScale, xOf } from './timeScale';
 export interface NowMark {
   x: number;
   flag: Box;
-  /** An SVG path down through the lanes. */
-  path: string;
 }
 
 export interface TimelineLayout {
@@ -25,17 +23,9 @@ const FLAG = { y: 0, width: 38, height: 18 };
 const LANE_HEIGHTS: Record<keyof TafTimeline, number> = { prevailing: 38, temporary: 28, hazards: 18 };
 const LANE_GAP = 5;
 const EDGE = 1;
-const HALF_LABEL_HEIGHT = 6;
 
-function nowMarkAt(x: number, lanes: Lane[], axisY: number, width: number): NowMark {
-  const breaks = lanes
-    .filter(({ height }) => height > 0)
-    .map(({ y, height }) => `V${y + height / 2 - HALF_LABEL_HEIGHT}m0 ${2 * HALF_LABEL_HEIGHT}`);
-  return {
-    x,
-    flag: { ...FLAG, x: clamp(x - FLAG.width / 2, 0, width - FLAG.width) },
-    path: `M${x} ${FLAG.height}${breaks.join('')}V${axisY}`,
-  };
+function nowMarkAt(x: number, width: number): NowMark {
+  return { x, flag: { ...FLAG, x: clamp(x - FLAG.width / 2, 0, width - FLAG.width) } };
 }
 
 export function timelineLayout(
@@ -56,6 +46,6 @@ export function timelineLayout(
     temporary: nextLane('temporary'),
     hazards: nextLane('hazards'),
   };
-  const nowMark = now < taf.validTo ? nowMarkAt(xOf(now, scale), Object.values(lanes), y, width) : null;
+  const nowMark = now < taf.validTo ? nowMarkAt(xOf(now, scale), width) : null;
   return { scale, lanes, axisY: y, nowMark };
 }

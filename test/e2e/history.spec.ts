@@ -11,7 +11,7 @@ test('Acceptance check 12: History pruning', async ({ page, noaa }) => {
     await page.goto(`/airport/EGLL/history?noaa=${noaa.url}`);
   }
 
-  // An hour ago the older report was already past keeping, so the app stays open from before that.
+  // The app stores the older report while it is 47 hours old, and stays open to store the newer.
   noaa.addMetar('EGLL', '24010KT 9999 OVC050 12/08 Q1015', { minutesAgo: 50 * 60 });
   await startAt(now - 3 * HOUR_MS);
   await expect(reports).toHaveText([/OVC050/]);

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { G, Path, Rect } from 'react-native-svg';
 import type { Rating } from '../../core/category/rate';
 import { categoryColor } from '../../core/category/rules';
-import { barBox, barLabel, type Box, hatchPath, type Lane } from '../../core/timeline/bars';
+import { barBox, barLabel, type Box, clearOf, hatchPath, type Lane } from '../../core/timeline/bars';
 import type { Span } from '../../core/timeline/spans';
 import type { TimeScale } from '../../core/timeline/timeScale';
 import { useRules } from '../../state/user/useRules';
@@ -40,9 +40,11 @@ interface CategoryBarsProps {
   scale: TimeScale;
   lane: Lane;
   finish: Finish;
+  /** Where a line is drawn across the bars. */
+  lineX?: number;
 }
 
-export function CategoryBars({ spans, scale, lane, finish }: CategoryBarsProps): ReactElement {
+export function CategoryBars({ spans, scale, lane, finish, lineX }: CategoryBarsProps): ReactElement {
   const rules = useRules();
   const { heading } = useColors();
   return (
@@ -51,14 +53,15 @@ export function CategoryBars({ spans, scale, lane, finish }: CategoryBarsProps):
         const box = barBox(span, scale, lane);
         const color = categoryColor(span.value.category, rules);
         const ownFinish = finish === 'solid' && span.value.partial ? 'hollow' : finish;
-        const label = barLabel(span.value, box.width);
+        const room = clearOf(lineX, box);
+        const label = barLabel(span.value, room.width);
         return (
           <G key={span.from}>
             <Bar box={box} color={color} finish={ownFinish} />
             {label !== undefined && (
               <Label
-                x={box.x + box.width / 2}
-                y={box.y + box.height / 2}
+                x={room.x + room.width / 2}
+                y={room.y + room.height / 2}
                 textAnchor="middle"
                 fontFamily={font.bold}
                 fill={ownFinish === 'solid' ? inkOn(color) : heading}

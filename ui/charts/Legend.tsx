@@ -15,7 +15,7 @@ export const SAMPLE: Box = { x: 0, y: 1, width: 18, height: 12 };
 export function LegendKey({ label, children }: { label: string; children: ReactNode }): ReactElement {
   return (
     <View style={styles.key}>
-      <Svg width={SAMPLE.width} height={SAMPLE.height + 2 * SAMPLE.y}>
+      <Svg width={SAMPLE.width} height={SAMPLE.height + 2 * SAMPLE.y} style={styles.sample}>
         {children}
       </Svg>
       <Text variant="small" style={styles.words}>
@@ -38,5 +38,6 @@ export function Legend({ shown, children }: { shown: Interval; children: ReactNo
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: space.xs },
   key: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  sample: { flexShrink: 0 },
   words: { flexShrink: 1 },
 });

@@ -1,4 +1,4 @@
-// What lies behind the clouds: the sky, any mist, and an airfield on the ground.
+// What lies behind the clouds: the sky, any mist or shade, and an airfield on the ground.
 import type { ReactElement } from 'react';
 import { G, Line, Path, Rect } from 'react-native-svg';
 import type { SkyScene } from '../../core/clouds/skyScene';
@@ -13,15 +13,23 @@ export function Backdrop({ scene, dull }: { scene: SkyScene; dull: boolean }): R
   const { width, height, left, right, groundY, bands } = scene;
   const paint = useSkyColors();
   const mistY = bands.find(({ layer }) => layer.cover === 'VV')?.topY;
-  const grey = dull || mistY !== undefined;
+  const overcastY = bands.find(({ layer }) => layer.cover === 'OVC')?.baseY;
   const runwayY = height - 18;
   return (
     <G>
       <Shaded
         d={`M0 0H${width}V${groundY}H0Z`}
-        top={grey ? paint.dullZenith : paint.zenith}
-        bottom={grey ? paint.dullHorizon : paint.horizon}
+        top={dull ? paint.dullZenith : paint.zenith}
+        bottom={dull ? paint.dullHorizon : paint.horizon}
       />
+      {overcastY !== undefined && (
+        <Shaded
+          d={`M0 ${overcastY}H${width}V${groundY}H0Z`}
+          top={paint.dullZenith}
+          bottom={paint.dullHorizon}
+          fillOpacity={0.7}
+        />
+      )}
       {mistY !== undefined && (
         <G>
           <Shaded d={`M0 0H${width}V${mistY + 1}H0Z`} top={paint.mist} bottom={paint.mist} topOpacity={0} />

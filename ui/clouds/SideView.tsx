@@ -1,7 +1,6 @@
 // The sky from the side: a height scale, the layers, and the ceiling line.
 import type { ReactElement } from 'react';
 import { G, Line, Path } from 'react-native-svg';
-import { ceilingOf } from '../../core/category/ceiling';
 import { type SkyScene, skyScene } from '../../core/clouds/skyScene';
 import { describeSideView } from '../../core/clouds/skyWords';
 import type { Sky } from '../../core/reports/types';
@@ -24,7 +23,7 @@ function HeightAxis({
   const { body } = useColors();
   return (
     <G>
-      <Label x={12} y={16} fill={body}>{`${unit} above ground`}</Label>
+      <Label x={12} y={16} fill={body}>{`Bases in ${unit} above ground, on an uneven scale`}</Label>
       <Line x1={axisX} x2={axisX} y1={30} y2={groundY} stroke={body} strokeOpacity={0.35} />
       {ticks.map(({ y, label }) => (
         <G key={label}>
@@ -62,10 +61,10 @@ function CeilingLine({ scene, y, label }: { scene: SkyScene; y: number; label: s
 interface SideViewProps {
   sky: Sky;
   headline: string | null;
-  stale: boolean;
+  dull: boolean;
 }
 
-export function SideView({ sky, headline, stale }: SideViewProps): ReactElement {
+export function SideView({ sky, headline, dull }: SideViewProps): ReactElement {
   const format = useFormat();
   const { altUnit } = useSettings();
   const { heading } = useColors();
@@ -73,7 +72,7 @@ export function SideView({ sky, headline, stale }: SideViewProps): ReactElement 
   const { width, height, left, right, groundY, bands, ceilingY } = scene;
   return (
     <Drawing width={width} height={height} description={describeSideView(sky, format)} testID="side-view">
-      <Backdrop scene={scene} dull={stale || !ceilingOf(sky).known} />
+      <Backdrop scene={scene} dull={dull} />
       <HeightAxis scene={scene} unit={altUnit} />
       {bands.map((band, index) => (
         <CloudBand key={index} band={band} scene={scene} />

@@ -2,6 +2,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Verdict } from '../../core/category/verdict';
+import { isDull } from '../../core/clouds/skyScene';
 import { skyWords } from '../../core/clouds/skyWords';
 import type { MetarReport } from '../../core/reports/types';
 import { useFormat } from '../../state/user/useSettings';
@@ -32,7 +33,7 @@ export function SkyCard({ report, verdict }: { report: MetarReport; verdict: Ver
         </View>
         <Hazards conditions={report} />
       </View>
-      <SideView sky={report} headline={headline} stale={verdict.stale || verdict.gap === 'tooOld'} />
+      <SideView sky={report} headline={headline} dull={isDull(report, verdict)} />
       {caption !== null && (
         <Text variant="secondary" tone="body" style={styles.words}>
           {caption}

@@ -58,6 +58,6 @@ const styles = StyleSheet.create({
   report: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.betweenCards },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   when: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
-  readings: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  reading: { minWidth: '27%' },
+  readings: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl, rowGap: space.sm },
+  reading: { minWidth: '22%' },
 });

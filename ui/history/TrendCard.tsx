@@ -100,7 +100,7 @@ export function TrendCard({ reports, now }: { reports: MetarReport[]; now: numbe
       </Drawing>
       <Legend shown={scale}>
         {panels.some(({ trace }) => trace.bounded !== '') && (
-          <LegendKey label="No ceiling, or beyond the figure shown">
+          <LegendKey label="No ceiling, “or more”, “less than”">
             <DottedLine d={SAMPLE_LINE} />
           </LegendKey>
         )}

@@ -1,9 +1,11 @@
 import { sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { STANDARD_RULES } from '../../../core/category/rules';
+import { metarVerdict } from '../../../core/category/verdict';
 import { cloudExtents } from '../../../core/clouds/cloudShapes';
-import { skyScene } from '../../../core/clouds/skyScene';
-import { layer, metar } from '../reports/builders';
+import { isDull, skyScene } from '../../../core/clouds/skyScene';
+import { layer, march, metar } from '../reports/builders';
 
 const HALF_LABEL_PT = 7;
 const scene = (groups) => skyScene(metar(`9999 ${groups}`), 288, 'ft');
@@ -46,6 +48,17 @@ test.each([
 ] as const)('%s fills %i eighths of the width', (cover, oktas) => {
   const clouds = cloudExtents(cover, { left: 0, right: 8 }, true);
   expect(sumBy(clouds, ({ left, right }) => right - left)).toBeCloseTo(oktas);
+});
+
+test.each([
+  ['CAVOK', 12, false],
+  ['CAVOK', 14, true],
+  ['CAVOK', 18, true],
+  ['0200 FG NSC', 12, true],
+  ['9999 BKN///', 12, true],
+])('%s, observed at 11:50 and seen at %i:00, has a dull sky: %s', (groups, hour, dull) => {
+  const report = metar(groups);
+  expect(isDull(report, metarVerdict(report, STANDARD_RULES, march(15, hour)))).toBe(dull);
 });
 
 test('in any sky, bands and labels keep clear of each other, inside the drawing and true to the scale', () => {

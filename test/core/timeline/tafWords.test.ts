@@ -55,7 +55,7 @@ describe('a period', () => {
 
   test.each([
     [march(15, 14), march(15, 18), '14:00 to 18:00 UTC'],
-    [march(15, 22), march(16, 4), '22:00 to 16 Mar 04:00 UTC'],
+    [march(15, 22), march(16, 4), '15 Mar 22:00 to 16 Mar 04:00 UTC'],
     [march(16, 2), march(16, 4), '16 Mar 02:00 to 04:00 UTC'],
     [march(14, 22), march(15, 4), '14 Mar 22:00 to 15 Mar 04:00 UTC'],
   ])('names each day that is needed: case %#', (from, to, expected) => {
@@ -74,7 +74,7 @@ describe('a period', () => {
 test('the timeline is spoken lane by lane', () => {
   const timeline = tafTimeline(taf('9999 SCT030 TEMPO 1514/1516 3000 TSRA'), STANDARD_RULES);
   expect(describeTimeline(timeline, NOW, format)).toBe(
-    'Forecast timeline. Prevailing: VFR 12:00 to 16 Mar 18:00 UTC. ' +
+    'Forecast timeline. Prevailing: VFR 15 Mar 12:00 to 16 Mar 18:00 UTC. ' +
       'Temporary or possible: IFR 14:00 to 16:00 UTC. Hazards: Thunderstorm 14:00 to 16:00 UTC.',
   );
 });

@@ -1,6 +1,6 @@
 import { afterEach, expect, test, vi } from 'vitest';
 import { DEFAULT_SETTINGS } from '../../../core/settings/settings';
-import { barBox, barLabel, hatchPath, hazardLabel } from '../../../core/timeline/bars';
+import { barBox, barLabel, clearOf, hatchPath, hazardLabel } from '../../../core/timeline/bars';
 import { timeTicks } from '../../../core/timeline/timeScale';
 import { createFormat } from '../../../core/units/format';
 import { march } from '../reports/builders';
@@ -53,6 +53,15 @@ test('a label shortens with its bar, and never sheds the doubt of a partial rati
     'Thunderstorm, Strong gusts',
     'Thunderstorm +1',
     '!',
+  ]);
+});
+
+test('a label moves to the wider side of the mark at now', () => {
+  const box = { x: 100, y: 0, width: 100, height: 9 };
+  expect([50, 130, 180].map((lineX) => clearOf(lineX, box))).toMatchObject([
+    box,
+    { x: 130, width: 70 },
+    { x: 100, width: 80 },
   ]);
 });
 
