@@ -1,7 +1,7 @@
 // Where to point the map so that things show between the controls that cover its top and bottom.
 import { clamp } from 'es-toolkit';
 import type { Position } from '../geo/greatCircle';
-import { project } from './area';
+import { areaOf, project, within } from './area';
 import { latAt, lonAt, longitudeNear, worldPoints, wrapLongitude } from './mercator';
 import type { Camera, Viewport } from './types';
 
@@ -34,12 +34,20 @@ export function cameraFitting(path: readonly Position[], { width, height, top, b
   return { lat: latAt(clamp(y, 0, 1)), lon: wrapLongitude(lonAt((west + east) / 2)), zoom };
 }
 
-/** The least move up or down that uncovers a position. Null when it needs none. */
-export function cameraUncovering(position: Position, camera: Camera, { height, top, bottom }: Frame): Camera | null {
+/** The least move up or down that uncovers a position. Null when it needs none, or the user has panned it away. */
+export function cameraUncovering(
+  position: Position,
+  camera: Camera,
+  { width, height, top, bottom }: Frame,
+): Camera | null {
+  const [point] = within(areaOf({ ...camera, width, height }), [project(position)]);
+  if (!point) return null;
   const points = worldPoints(camera.zoom);
   const centreY = project(camera).y;
-  const fromTop = height / 2 + (project(position).y - centreY) * points;
+  const fromTop = height / 2 + (point.y - centreY) * points;
   const margin = Math.min(MARGIN_POINTS, (height - top - bottom) / 2);
   const shift = fromTop - clamp(fromTop, top + margin, height - bottom - margin);
-  return Math.abs(shift) < 1 ? null : { lat: latAt(centreY + shift / points), lon: camera.lon, zoom: camera.zoom };
+  return Math.abs(shift) < 1
+    ? null
+    : { lat: latAt(centreY + shift / points), lon: camera.lon, zoom: camera.zoom };
 }

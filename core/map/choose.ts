@@ -28,7 +28,8 @@ export interface Ranking {
 export function matching(sites: readonly MapSite[], filter: MapFilter, weather: MapWeather): MapSite[] {
   const byWeather = filtersWeather(filter);
   return sites.filter(
-    ({ icao, type }) => filter.types.includes(type) && (!byWeather || matchesWeather(filter, weather.outlookOf(icao))),
+    ({ icao, type }) =>
+      filter.types.includes(type) && (!byWeather || matchesWeather(filter, weather.outlookOf(icao))),
   );
 }
 
@@ -48,7 +49,11 @@ function reportingFirst(sites: readonly MapSite[], weather: MapWeather): MapSite
   return reporting.concat(silent);
 }
 
-export function rankSites({ pool, corridor, favourites, pinned }: Candidates, filter: MapFilter, weather: MapWeather): Ranking {
+export function rankSites(
+  { pool, corridor, favourites, pinned }: Candidates,
+  filter: MapFilter,
+  weather: MapWeather,
+): Ranking {
   const onTheWay = matching(corridor, filter, weather).filter(({ icao }) => weather.reports(icao));
   const rank = filtersWeather(filter) ? worstFirst : reportingFirst;
   return {
@@ -59,7 +64,11 @@ export function rankSites({ pool, corridor, favourites, pinned }: Candidates, fi
 }
 
 /** In order of importance, so that markers that stay keep their order. */
-export function chooseSites({ contenders, certain }: Ranking, viewport: Viewport, { spacing }: Plan): MapSite[] {
+export function chooseSites(
+  { contenders, certain }: Ranking,
+  viewport: Viewport,
+  { spacing }: Plan,
+): MapSite[] {
   const drawn = areaOf(viewport, OVERSCAN_POINTS);
   const kept = thin(within(widened(drawn, REACH_IN_SPACINGS * spacing), contenders), spacing);
   // The certain ones only cover their neighbours, so starring or selecting an airport moves nothing else.

@@ -28,6 +28,9 @@ export async function countryCamera(db: SqlDatabase, country: string | null, fra
   if (!first) return WORLD_CAMERA;
   const lats = core(airports.map(({ lat }) => lat));
   const lons = core(airports.map(({ lon }) => longitudeNear(lon, first.lon)));
-  const camera = cameraFitting(lons.map((lon, index) => ({ lon, lat: lats[index]! })), frame);
+  const camera = cameraFitting(
+    lons.map((lon, index) => ({ lon, lat: lats[index]! })),
+    frame,
+  );
   return { ...camera, zoom: Math.min(camera.zoom, LOCAL_ZOOM) };
 }

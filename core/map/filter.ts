@@ -23,13 +23,19 @@ export const filtersWeather = ({ categories, onlyHazards }: MapFilter): boolean 
 export const isActive = (filter: MapFilter): boolean =>
   filtersWeather(filter) || filter.types.length < AIRPORT_TYPES.length;
 
-/** The filter hunts for poor weather, most of which is at the small fields that low zoom leaves out. */
-export const huntsWeather = ({ categories, onlyHazards }: MapFilter): boolean =>
-  onlyHazards || (!categories.includes('VFR') && categories.some((category) => category !== 'UNKNOWN'));
+/** The filter picks some weather out of the rest, and most of it is at the small fields that low zoom leaves out. */
+export function huntsWeather({ categories, onlyHazards }: MapFilter): boolean {
+  const chosen = FLIGHT_CATEGORIES.filter((category) => categories.includes(category)).length;
+  return onlyHazards || (chosen > 0 && chosen < FLIGHT_CATEGORIES.length);
+}
 
-export const isOnlyPoor = ({ categories }: MapFilter): boolean => xor(categories, POOR_CATEGORIES).length === 0;
+export const isOnlyPoor = ({ categories }: MapFilter): boolean =>
+  xor(categories, POOR_CATEGORIES).length === 0;
 
-export function matchesWeather({ categories, onlyHazards }: MapFilter, { verdict, hazards }: Outlook): boolean {
+export function matchesWeather(
+  { categories, onlyHazards }: MapFilter,
+  { verdict, hazards }: Outlook,
+): boolean {
   return (!onlyHazards || hazards.length > 0) && categories.includes(verdict.category);
 }
 
@@ -41,7 +47,8 @@ export function toggled<Choice>(chosen: readonly Choice[], choice: Choice, all: 
 /** "IFR/LIFR · Hazards · 2 airport types" */
 export function describeFilter({ types, categories, onlyHazards }: MapFilter): string {
   const parts: string[] = [];
-  if (categories.length < CATEGORIES.length) parts.push(categories.map(categoryName).join('/') || 'No categories');
+  if (categories.length < CATEGORIES.length)
+    parts.push(categories.map(categoryName).join('/') || 'No categories');
   if (onlyHazards) parts.push('Hazards');
   if (types.length < AIRPORT_TYPES.length)
     parts.push(types.length === 1 ? AIRPORT_TYPE_NAMES[types[0]!] : `${types.length || 'No'} airport types`);

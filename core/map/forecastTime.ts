@@ -14,7 +14,9 @@ export function forecastTimeAt(step: number, now: number): number | null {
 export function describeBasis({ worst, prevailing }: Forecast): string {
   if (worst === prevailing) return 'Prevailing conditions';
   const { change, probability } = worst.period;
-  const group = [probability === null ? '' : `PROB${probability}`, change === 'TEMPO' ? 'TEMPO' : ''].join(' ').trim();
+  const group = [probability === null ? '' : `PROB${probability}`, change === 'TEMPO' ? 'TEMPO' : '']
+    .join(' ')
+    .trim();
   const words = probability === null ? 'At times' : `${probability}% chance`;
   return `${words} (${group || change}), otherwise ${verdictName(ratedVerdict(prevailing.rating))}`;
 }

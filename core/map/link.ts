@@ -10,9 +10,19 @@ const MAX_ZOOM = 22;
 const between = (least: number, most: number): v.GenericSchema<number> =>
   v.pipe(v.number(), v.minValue(least), v.maxValue(most));
 
-export const CAMERA_SCHEMA = v.object({ lat: between(-90, 90), lon: between(-360, 360), zoom: between(0, MAX_ZOOM) });
+export const CAMERA_SCHEMA = v.object({
+  lat: between(-90, 90),
+  lon: between(-360, 360),
+  zoom: between(0, MAX_ZOOM),
+});
 
-const DECIMAL = v.pipe(v.string(), v.trim(), v.transform((text) => text.replace(',', '.')), v.decimal(), v.transform(Number));
+const DECIMAL = v.pipe(
+  v.string(),
+  v.trim(),
+  v.transform((text) => text.replace(',', '.')),
+  v.decimal(),
+  v.transform(Number),
+);
 const CODE = v.pipe(v.string(), v.trim(), v.toUpperCase(), v.regex(/^[A-Z0-9]{3,4}$/));
 
 export interface MapLink {
@@ -27,7 +37,8 @@ function read<Value>(schema: v.GenericSchema<string, Value>, input: unknown): Va
 }
 
 export function readMapLink(params: Record<string, unknown>): MapLink {
-  const number = (name: keyof Camera): number | null => read(v.pipe(DECIMAL, CAMERA_SCHEMA.entries[name]), params[name]);
+  const number = (name: keyof Camera): number | null =>
+    read(v.pipe(DECIMAL, CAMERA_SCHEMA.entries[name]), params[name]);
   const [lat, lon] = [number('lat'), number('lon')];
   return {
     centre: lat === null || lon === null ? null : { lat, lon: wrapLongitude(lon) },

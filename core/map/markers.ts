@@ -6,8 +6,16 @@ import type { MapWeather, Moment } from './outlook';
 import type { MapSite } from './sites';
 import type { MapMarker, MarkerLook } from './types';
 
-export function lookOf(type: AirportType, { category, stale, partial }: Verdict, rules: CategoryRules): MarkerLook {
-  return { type, color: categoryColor(category, rules), hollow: category !== 'UNKNOWN' && (stale || partial) };
+export function lookOf(
+  type: AirportType,
+  { category, stale, partial }: Verdict,
+  rules: CategoryRules,
+): MarkerLook {
+  return {
+    type,
+    color: categoryColor(category, rules),
+    hollow: category !== 'UNKNOWN' && (stale || partial),
+  };
 }
 
 type MakeMarkers = (

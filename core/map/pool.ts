@@ -21,7 +21,11 @@ export async function readPool(
 ): Promise<Pool> {
   const sites =
     query === 'reporting'
-      ? await sitesAnywhere(airports, ASKED_ONE_BY_ONE[kind], await airportsWithReports(cache, kind).catch(() => []))
+      ? await sitesAnywhere(
+          airports,
+          ASKED_ONE_BY_ONE[kind],
+          await airportsWithReports(cache, kind).catch(() => []),
+        )
       : await sitesIn(airports, query);
   return { sites, stored: await readStoredWeather(cache, kind, sites).catch(() => null) };
 }

@@ -21,10 +21,15 @@ interface View {
   drawn: readonly MapSite[];
 }
 
-export function sitesToAsk(kind: ReportKind, { plan, filter, candidates, drawn }: View): readonly WeatherSite[] {
+export function sitesToAsk(
+  kind: ReportKind,
+  { plan, filter, candidates, drawn }: View,
+): readonly WeatherSite[] {
   if (kind === 'metar' && plan.pool === 'reporting') return [WHOLE_WORLD];
   const { pool, corridor, favourites, pinned } = candidates;
-  const inView = within(plan.asked, favourites.concat(pool)).filter(({ type }) => filter.types.includes(type));
+  const inView = within(plan.asked, favourites.concat(pool)).filter(({ type }) =>
+    filter.types.includes(type),
+  );
   const sites = uniqBy(pinned.concat(drawn, corridor, inView), ({ icao }) => icao);
   const codes = sumBy(sites, ({ stationCodes }) => stationCodes.length);
   return kind === 'metar' && codes > MAX_BATCHES * MAX_CODES_PER_REQUEST ? [WHOLE_WORLD] : sites;

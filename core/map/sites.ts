@@ -6,7 +6,8 @@ import { type Area, project, type WorldPoint } from './area';
 import { latAt, lonAt, mercatorX, mercatorY } from './mercator';
 
 export interface MapSite
-  extends WorldPoint,
+  extends
+    WorldPoint,
     Pick<Airport, 'icao' | 'stationCodes' | 'name' | 'type' | 'lat' | 'lon' | 'rank' | 'reportChance'> {}
 
 /** From this `reportChance` up, an airport is expected to report until the source says otherwise. */
@@ -24,11 +25,23 @@ export interface SiteQuery {
 
 export const toMapSite = (airport: Airport): MapSite => ({ ...airport, ...project(airport) });
 
-type Row = [codes: string, name: string, type: AirportType, lat: number, lon: number, rank: number, chance: number];
+type Row = [
+  codes: string,
+  name: string,
+  type: AirportType,
+  lat: number,
+  lon: number,
+  rank: number,
+  chance: number,
+];
 const ROW = 'json_array(station_codes, name, type, lat, lon, rank, report_chance)';
 
 /** Most important first. `from` is what follows FROM, and yields rows of `airport`. */
-export async function selectSites(db: SqlDatabase, from: string, params: readonly SqlValue[]): Promise<MapSite[]> {
+export async function selectSites(
+  db: SqlDatabase,
+  from: string,
+  params: readonly SqlValue[],
+): Promise<MapSite[]> {
   const rows = await selectJson<Row>(db, ROW, from, params);
   // By index: without a JIT compiler, destructuring an array runs an iterator.
   const sites = rows.map((row): MapSite => {
@@ -75,18 +88,32 @@ export function sitesIn(db: SqlDatabase, query: SiteQuery): Promise<MapSite[]> {
   const [where, params] = admittedIn(query);
   const { onePerCell } = query;
   return onePerCell
-    ? selectSites(db, `(SELECT *, ${BEST} FROM airport WHERE ${where} GROUP BY ${CELL})`, [...params, onePerCell, onePerCell])
+    ? selectSites(db, `(SELECT *, ${BEST} FROM airport WHERE ${where} GROUP BY ${CELL})`, [
+        ...params,
+        onePerCell,
+        onePerCell,
+      ])
     : selectSites(db, `airport WHERE ${where}`, params);
 }
 
 /** The world's admitted airports, and those with these keys. */
-export function sitesAnywhere(db: SqlDatabase, admission: Admission, icaos: readonly string[]): Promise<MapSite[]> {
+export function sitesAnywhere(
+  db: SqlDatabase,
+  admission: Admission,
+  icaos: readonly string[],
+): Promise<MapSite[]> {
   const [isAdmitted, params] = admitted(admission);
-  return selectSites(db, `airport WHERE ${isAdmitted} OR icao IN (SELECT value FROM json_each(?))`, [...params, JSON.stringify(icaos)]);
+  return selectSites(db, `airport WHERE ${isAdmitted} OR icao IN (SELECT value FROM json_each(?))`, [
+    ...params,
+    JSON.stringify(icaos),
+  ]);
 }
 
 export async function countSites(db: SqlDatabase, query: SiteQuery): Promise<number> {
   const [where, params] = admittedIn(query);
-  const [row] = await db.all<{ count: number }>(`SELECT count(*) AS count FROM airport WHERE ${where}`, params);
+  const [row] = await db.all<{ count: number }>(
+    `SELECT count(*) AS count FROM airport WHERE ${where}`,
+    params,
+  );
   return row?.count ?? 0;
 }

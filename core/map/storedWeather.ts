@@ -6,15 +6,33 @@ import { METAR_FIELDS } from '../storage/cache/reports';
 import { jsonObject, selectJson } from '../storage/records';
 import type { SqlDatabase } from '../storage/sql';
 
-const RATED_METAR_FIELDS = ['status', 'observedAt', 'visibilitySm', 'visibilityBound', 'layers', 'clearSky', 'wx', 'gustKt'] as const;
+const RATED_METAR_FIELDS = [
+  'status',
+  'observedAt',
+  'visibilitySm',
+  'visibilityBound',
+  'layers',
+  'clearSky',
+  'wx',
+  'gustKt',
+] as const;
 
 export type LeanMetar = Pick<MetarReport, (typeof RATED_METAR_FIELDS)[number]> & { airport: string };
 /** Its periods stay JSON text until it is rated, since most TAFs that are read are thinned away. */
-export type LeanTaf = Pick<TafReport, 'status' | 'validFrom' | 'validTo'> & { airport: string; periods: string };
+export type LeanTaf = Pick<TafReport, 'status' | 'validFrom' | 'validTo'> & {
+  airport: string;
+  periods: string;
+};
 
 const EXPRESSIONS = {
   metar: jsonObject<LeanMetar>({ airport: 'plain', ...pick(METAR_FIELDS, RATED_METAR_FIELDS) }),
-  taf: jsonObject<LeanTaf>({ airport: 'plain', status: 'plain', validFrom: 'plain', validTo: 'plain', periods: 'plain' }),
+  taf: jsonObject<LeanTaf>({
+    airport: 'plain',
+    status: 'plain',
+    validFrom: 'plain',
+    validTo: 'plain',
+    periods: 'plain',
+  }),
 };
 
 export type ReportKind = keyof typeof EXPRESSIONS;
@@ -47,4 +65,15 @@ export async function readStoredWeather(
 
 export function airportsWithReports(cache: SqlDatabase, kind: ReportKind): Promise<string[]> {
   return selectJson(cache, 'airport', `latest_${kind}`);
+}
+
+/** When the source last answered for any of these airports. Null if it never has. */
+export function lastAnswerAt(
+  reads: readonly StoredWeather[],
+  sites: readonly { icao: string }[],
+): number | null {
+  const airports = sites.map(({ icao }) => icao).concat(EVERY_AIRPORT);
+  return (
+    Math.max(0, ...reads.flatMap(({ askedAt }) => airports.map((icao) => askedAt.get(icao) ?? 0))) || null
+  );
 }

@@ -9,6 +9,8 @@ export interface Tally {
   matches: number;
   /** Airports in view whose weather is known. Null when the filter does not look at the weather. */
   rated: number | null;
+  /** Airports that join at a closer zoom are not counted. */
+  byZoom: boolean;
 }
 
 export interface Statement {
@@ -17,14 +19,23 @@ export interface Statement {
   caution: boolean;
 }
 
-export const counted = (count: number, noun: string): string => `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
+export const counted = (count: number, noun: string): string =>
+  `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
 
-export function describeTally({ shown, matches, rated }: Tally, coverage: Coverage, noun: 'report' | 'forecast'): Statement {
-  const share = `${formatNumber(shown)} of ${formatNumber(matches)} shown`;
+export function describeTally(
+  { shown, matches, rated, byZoom }: Tally,
+  coverage: Coverage,
+  noun: 'report' | 'forecast',
+): Statement {
+  const share = `${formatNumber(shown)} of ${formatNumber(matches)} shown${byZoom ? ' at this zoom' : ''}`;
   if (rated === null) return { text: matches > 0 ? share : 'None in view', caution: false };
   if (coverage === 'failed')
-    return { text: matches > 0 ? `${share}, and there may be more` : 'Unknown: weather not loaded', caution: true };
-  if (coverage === 'loading') return { text: matches > 0 ? `${share}…` : 'Checking the weather…', caution: false };
+    return {
+      text: matches > 0 ? `${share}, and there may be more` : 'Unknown: weather not loaded',
+      caution: true,
+    };
+  if (coverage === 'loading')
+    return { text: matches > 0 ? `${share}…` : 'Checking the weather…', caution: false };
   if (matches > 0) return { text: share, caution: false };
   return rated > 0
     ? { text: `None among ${counted(rated, noun)}`, caution: false }

@@ -47,7 +47,9 @@ function createGrid(spacing: number): Grid {
       const nextRow = y * side - row < 0.5 ? row - 1 : row + 1;
       const nextColumn = x * side - column < 0.5 ? column - 1 : column + 1;
       return (
-        crowdedIn(row, nextColumn, x, y) || crowdedIn(nextRow, column, x, y) || crowdedIn(nextRow, nextColumn, x, y)
+        crowdedIn(row, nextColumn, x, y) ||
+        crowdedIn(nextRow, column, x, y) ||
+        crowdedIn(nextRow, nextColumn, x, y)
       );
     },
   };

@@ -11,16 +11,25 @@ import type { Refusal } from './readCodes';
 const NEARER_BY = 3;
 
 /** `airports` holds the usual reading of each code. */
-export async function ambiguityIn(db: SqlDatabase, codes: readonly string[], airports: readonly Airport[]): Promise<Refusal | null> {
+export async function ambiguityIn(
+  db: SqlDatabase,
+  codes: readonly string[],
+  airports: readonly Airport[],
+): Promise<Refusal | null> {
   for (const [index, usual] of airports.entries()) {
     const code = codes[index]!;
     if (code === usual.icao) continue;
     const others = airports.filter(({ icao }) => icao !== usual.icao);
     const remoteness = (place: Position): number => sumBy(others, (other) => distanceKm(place, other));
-    const claimants = await selectSites(db, 'code JOIN airport USING (rank) WHERE code = ? AND kind <= ?', [code, CODE_KIND.local]);
+    const claimants = await selectSites(db, 'code JOIN airport USING (rank) WHERE code = ? AND kind <= ?', [
+      code,
+      CODE_KIND.local,
+    ]);
     const rival = claimants.find((site) => remoteness(site) * NEARER_BY < remoteness(usual));
     if (rival)
-      return { problem: `${code} could be ${rival.icao} (${rival.name}) or ${usual.icao} (${usual.name}). Type one of those codes.` };
+      return {
+        problem: `${code} could be ${rival.icao} (${rival.name}) or ${usual.icao} (${usual.name}). Type one of those codes.`,
+      };
   }
   return null;
 }

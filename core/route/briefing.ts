@@ -19,14 +19,18 @@ export interface Briefing {
 function listedPassings({ passings, waypoints }: Route, weather: MapWeather): Passing[] {
   return passings.filter(({ site }) => {
     const { verdict } = weather.outlookOf(site.icao);
-    const reports = isUnanswered(verdict) ? site.reportChance >= LIKELY_PERCENT : weather.hasReport(site.icao);
+    const reports = isUnanswered(verdict)
+      ? site.reportChance >= LIKELY_PERCENT
+      : weather.hasReport(site.icao);
     return reports || waypoints.some(({ icao }) => icao === site.icao);
   });
 }
 
 function heading(worst: Verdict | undefined, coverage: Coverage): Pick<Briefing, 'worst' | 'headline'> {
   if (coverage === 'complete')
-    return worst ? { worst, headline: 'Worst on the way' } : { worst: gapVerdict('unrated'), headline: 'No weather known on the way' };
+    return worst
+      ? { worst, headline: 'Worst on the way' }
+      : { worst: gapVerdict('unrated'), headline: 'No weather known on the way' };
   // Poor weather is worth telling at once. Good weather is not, while worse may be missing.
   if (worst && worst.category !== 'VFR') return { worst, headline: 'Worst known, and there may be worse' };
   return coverage === 'loading'
@@ -49,7 +53,10 @@ export function briefRoute(route: Route, weather: MapWeather, failed: boolean): 
     listed,
     ...heading(maxBy(rated, gravityOf)?.verdict, failed ? 'failed' : waiting ? 'loading' : 'complete'),
     count: {
-      text: [counted(listed.length, 'airport'), ...(doubts.length > 0 ? doubts : ['none stale or unknown'])].join(' · '),
+      text: [
+        counted(listed.length, 'airport'),
+        ...(doubts.length > 0 ? doubts : ['none stale or unknown']),
+      ].join(' · '),
       caution: doubts.length > 0,
     },
   };

@@ -58,5 +58,7 @@ export async function corridorOf(db: SqlDatabase, legs: readonly Leg[]): Promise
     flownKm += distanceKm(from, to);
   }
   // Airports behind the departure follow it, and those beyond the destination precede it.
-  return [...nearest.values()].sort((a, b) => a.alongKm - b.alongKm || (a.alongKm > 0 ? b.offKm - a.offKm : a.offKm - b.offKm));
+  return [...nearest.values()].sort(
+    (a, b) => a.alongKm - b.alongKm || (a.alongKm > 0 ? b.offKm - a.offKm : a.offKm - b.offKm),
+  );
 }

@@ -19,7 +19,9 @@ export interface Route {
 }
 
 function unknownCodes(codes: readonly string[]): Refusal {
-  const shown = codes.map((code) => (code.length > MAX_SHOWN_CHARACTERS ? `${code.slice(0, MAX_SHOWN_CHARACTERS)}…` : code));
+  const shown = codes.map((code) =>
+    code.length > MAX_SHOWN_CHARACTERS ? `${code.slice(0, MAX_SHOWN_CHARACTERS)}…` : code,
+  );
   return { problem: `No airport has the code ${shown.join(' or ')}.` };
 }
 
@@ -33,10 +35,18 @@ export async function planRoute(db: SqlDatabase, text: string): Promise<Route | 
   const waypoints = airports.filter(({ icao }, index) => icao !== airports[index - 1]?.icao).map(toMapSite);
   const legs = windowed(waypoints, 2) as Leg[];
   if (legs.length === 0) return TOO_FEW;
-  return (await ambiguityIn(db, codes, airports)) ?? {
-    waypoints,
-    line: legs.flatMap((leg, index) => legLine(...leg).slice(index === 0 ? 0 : 1)),
-    lengthKm: sumBy(legs, (leg) => distanceKm(...leg)),
-    passings: await corridorOf(db, legs),
-  };
+  return (
+    (await ambiguityIn(db, codes, airports)) ?? {
+      waypoints,
+      line: legs.flatMap((leg, index) => legLine(...leg).slice(index === 0 ? 0 : 1)),
+      lengthKm: sumBy(legs, (leg) => distanceKm(...leg)),
+      passings: await corridorOf(db, legs),
+    }
+  );
+}
+
+/** "KPAO – KTRK", or "KPAO – … – KTRK" with more than three airports. */
+export function routeName({ waypoints }: Route): string {
+  const codes = waypoints.map(({ icao }) => icao);
+  return (codes.length > 3 ? [codes[0], '…', codes.at(-1)] : codes).join(' – ');
 }

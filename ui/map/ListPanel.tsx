@@ -1,0 +1,64 @@
+// The airports in view, worst weather first.
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { isActive } from '../../core/map/filter';
+import { listView } from '../../core/map/inView';
+import { describeLimits } from '../../core/map/outlook';
+import { counted } from '../../core/map/tally';
+import type { Scene } from '../../state/map/useScene';
+import { useFormat } from '../../state/user/useSettings';
+import { space } from '../../theme';
+import { Text } from '../Text';
+import { Panel, type PanelFrame } from './Panel';
+import { SiteRow } from './SiteRow';
+
+/** What the list leaves out, and how to see it. */
+function footnote({ coverage, plan, filter, step }: Scene, empty: boolean): string {
+  if (coverage === 'failed')
+    return 'The weather could not be loaded in full, so there may be worse than is listed.';
+  if (coverage === 'loading' && empty) return 'Checking the weather…';
+  if (plan?.moreOnZoom)
+    return 'More airports join as you zoom in. “Only IFR/LIFR” in the filter looks at all of them.';
+  if (plan?.pool === 'reporting' && step > 0) return 'Zoom in for the forecasts of small airports.';
+  if (!empty) return '';
+  return isActive(filter)
+    ? 'Nothing in view matches. Zoom out, or clear the filter.'
+    : 'No airports here. Zoom out, or move the map.';
+}
+
+export function ListPanel({ scene, ...frame }: PanelFrame & { scene: Scene }): ReactElement {
+  const { viewport, candidates, filter, weather, moment } = scene;
+  const format = useFormat();
+  const sites = useMemo(
+    () => (viewport ? listView({ viewport, candidates, filter, weather }) : []),
+    [viewport, candidates, filter, weather],
+  );
+  const note = footnote(scene, sites.length === 0);
+  return (
+    <Panel
+      {...frame}
+      testID="map-list-panel"
+      title={
+        moment.forecastTime === null
+          ? 'Worst weather first'
+          : `Forecast for ${format.clock(moment.forecastTime)}`
+      }
+      subtitle={`${counted(sites.length, 'airport')} ${scene.plan?.moreOnZoom ? 'at this zoom' : 'in view'}`}
+      items={sites}
+      keyOf={({ icao }) => icao}
+      renderItem={({ item }) => {
+        const outlook = weather.outlookOf(item.icao);
+        return <SiteRow site={item} outlook={outlook} note={describeLimits(outlook, format)} />;
+      }}
+      below={
+        note ? (
+          <Text variant="secondary" style={styles.note}>
+            {note}
+          </Text>
+        ) : undefined
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ note: { padding: space.lg } });

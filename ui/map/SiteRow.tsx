@@ -1,0 +1,42 @@
+// An airport in one of the map's lists, with the marker that it has or would have.
+import type { ReactElement } from 'react';
+import { lookOf } from '../../core/map/markers';
+import type { Outlook } from '../../core/map/outlook';
+import type { MapSite } from '../../core/map/sites';
+import { MARKER_SIZES } from '../../core/map/types';
+import { HAZARD_NAMES } from '../../core/reports/hazards';
+import { useRules } from '../../state/user/useRules';
+import { AirportRow } from '../airports/AirportRow';
+import { Text } from '../Text';
+import { MarkerIcon } from './MarkerIcon';
+
+interface SiteRowProps {
+  site: MapSite;
+  outlook: Outlook;
+  /** A few words beside the code. */
+  note: string;
+}
+
+export function SiteRow({
+  site: { icao, name, type },
+  outlook: { verdict, hazards },
+  note,
+}: SiteRowProps): ReactElement {
+  const marker = <MarkerIcon look={lookOf(type, verdict, useRules())} size={MARKER_SIZES.large} />;
+  return (
+    <AirportRow icao={icao} verdict={verdict} before={marker}>
+      <Text variant="figure">
+        {icao}
+        <Text variant="small">{`  ${note}`}</Text>
+      </Text>
+      <Text variant="secondary" numberOfLines={1}>
+        {name}
+      </Text>
+      {hazards.length > 0 && (
+        <Text variant="label" tone="caution">
+          {hazards.map((hazard) => HAZARD_NAMES[hazard]).join(', ')}
+        </Text>
+      )}
+    </AirportRow>
+  );
+}

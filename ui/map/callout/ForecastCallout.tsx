@@ -1,0 +1,59 @@
+// The selected airport's forecast for one time, and which part of its TAF gives the marker its colour.
+import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
+import { type ReactElement, useMemo } from 'react';
+import { gapVerdict } from '../../../core/category/verdict';
+import { describeBasis } from '../../../core/map/forecastTime';
+import { forecastOutlook, type Moment } from '../../../core/map/outlook';
+import { forecastAt } from '../../../core/reports/forecast';
+import { formatAge } from '../../../core/time/formatTime';
+import { useFormat } from '../../../state/user/useSettings';
+import { useTafs } from '../../../state/weather/useLatest';
+import { Tag, TagRow } from '../../Tag';
+import { Text } from '../../Text';
+import { CategoryStrip } from '../../weather/CategoryStrip';
+import { HazardTags } from '../../weather/Hazards';
+import { CalloutCard, type CalloutProps } from './CalloutCard';
+
+/** A TAF can run to a dozen lines. The airport's own screen has them all. */
+const RAW_LINES = 3;
+
+export function ForecastCallout({
+  time,
+  now,
+  rules,
+  ...props
+}: CalloutProps & Pick<Moment, 'now' | 'rules'> & { time: number }): ReactElement {
+  const { site } = props;
+  const format = useFormat();
+  const { latest, feed } = useTafs(useMemo(() => [site], [site]));
+  const known = latest.get(site.icao);
+  const taf = known?.report;
+  const forecast = taf ? forecastAt(taf, time, rules) : null;
+  const verdict = known
+    ? forecastOutlook(forecast).verdict
+    : gapVerdict(feed.failure ? 'notLoaded' : 'loading');
+  return (
+    <CalloutCard {...props} verdict={verdict}>
+      <TagRow>
+        <Tag icon={ClockIcon} tone="caution" label={`Forecast for ${format.time(time, now)}`} />
+        {forecast && <Text variant="control">{describeBasis(forecast)}</Text>}
+      </TagRow>
+      {forecast && <CategoryStrip conditions={forecast.worst.period} verdict={verdict} compact />}
+      {forecast && <HazardTags hazards={forecast.hazards} />}
+      {known && !forecast && (
+        <Text variant="secondary">{taf ? 'Its TAF forecasts nothing for this time.' : 'It has no TAF.'}</Text>
+      )}
+      {taf && (
+        <>
+          <Text
+            variant="control"
+            tone="muted"
+          >{`Issued ${format.time(taf.issuedAt, now)} · ${formatAge(taf.issuedAt, now)}`}</Text>
+          <Text variant="raw" numberOfLines={RAW_LINES}>
+            {taf.raw}
+          </Text>
+        </>
+      )}
+    </CalloutCard>
+  );
+}
