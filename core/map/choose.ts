@@ -1,7 +1,7 @@
 // Chooses the airports to draw: filter, rank, thin, then add those that are always drawn.
 import { partition, uniqBy } from 'es-toolkit';
 import { areaOf, widened, within } from './area';
-import { filtersWeather, type MapFilter, matchesWeather } from './filter';
+import { filtersTypes, filtersWeather, type MapFilter, matchesWeather } from './filter';
 import { gravityOf, type MapWeather } from './outlook';
 import { MAX_MARKERS, OVERSCAN_POINTS, type Plan } from './plan';
 import { LIKELY_PERCENT, type MapSite } from './sites';
@@ -19,18 +19,23 @@ export interface Candidates {
   pinned: readonly MapSite[];
 }
 
-export interface Ranking {
-  /** The first has the best claim to a marker. */
-  contenders: readonly MapSite[];
-  certain: readonly MapSite[];
+export interface View {
+  viewport: Viewport;
+  plan: Plan;
+  filter: MapFilter;
+  candidates: Candidates;
+  weather: MapWeather;
 }
 
-export function matching(sites: readonly MapSite[], filter: MapFilter, weather: MapWeather): MapSite[] {
-  const byWeather = filtersWeather(filter);
-  return sites.filter(
-    ({ icao, type }) =>
-      filter.types.includes(type) && (!byWeather || matchesWeather(filter, weather.outlookOf(icao))),
-  );
+export function ofChosenTypes(sites: readonly MapSite[], filter: MapFilter): readonly MapSite[] {
+  return filtersTypes(filter) ? sites.filter(({ type }) => filter.types.includes(type)) : sites;
+}
+
+export function matching(sites: readonly MapSite[], { filter, weather }: View): readonly MapSite[] {
+  const ofTypes = ofChosenTypes(sites, filter);
+  return filtersWeather(filter)
+    ? ofTypes.filter(({ icao }) => matchesWeather(filter, weather.outlookOf(icao)))
+    : ofTypes;
 }
 
 /** Equal weather keeps its order. There are few degrees of it, so buckets beat a sort. */
@@ -49,29 +54,27 @@ function reportingFirst(sites: readonly MapSite[], weather: MapWeather): MapSite
   return reporting.concat(silent);
 }
 
-export function rankSites(
-  { pool, corridor, favourites, pinned }: Candidates,
-  filter: MapFilter,
-  weather: MapWeather,
-): Ranking {
-  const onTheWay = matching(corridor, filter, weather).filter(({ icao }) => weather.reports(icao));
-  const rank = filtersWeather(filter) ? worstFirst : reportingFirst;
-  return {
-    // An airport that is in both lists crowds out its own second entry.
-    contenders: worstFirst(onTheWay, weather).concat(rank(matching(pool, filter, weather), weather)),
-    certain: uniqBy(pinned.concat(matching(favourites, filter, weather)), ({ icao }) => icao),
-  };
-}
-
 /** In order of importance, so that markers that stay keep their order. */
-export function chooseSites(
-  { contenders, certain }: Ranking,
-  viewport: Viewport,
-  { spacing }: Plan,
-): MapSite[] {
+export function chooseSites(view: View): MapSite[] {
+  const {
+    viewport,
+    plan: { spacing },
+    filter,
+    candidates,
+    weather,
+  } = view;
   const drawn = areaOf(viewport, OVERSCAN_POINTS);
-  const kept = thin(within(widened(drawn, REACH_IN_SPACINGS * spacing), contenders), spacing);
-  // The certain ones only cover their neighbours, so starring or selecting an airport moves nothing else.
+  const reach = widened(drawn, REACH_IN_SPACINGS * spacing);
+  const onTheWay = matching(within(reach, candidates.corridor), view).filter(({ icao }) =>
+    weather.reports(icao),
+  );
+  const others = matching(within(reach, candidates.pool), view);
+  const rank = filtersWeather(filter) ? worstFirst : reportingFirst;
+  // An airport that is in both lists crowds out its own second entry.
+  const kept = thin(worstFirst(onTheWay, weather).concat(rank(others, weather)), spacing);
+
+  // These only cover their neighbours, so starring or selecting an airport moves nothing else.
+  const certain = uniqBy(candidates.pinned.concat(matching(candidates.favourites, view)), ({ icao }) => icao);
   const sites = within(drawn, certain).concat(clearOf(certain, within(drawn, kept), spacing));
   return sites.slice(0, MAX_MARKERS).sort((a, b) => a.rank - b.rank);
 }

@@ -20,8 +20,9 @@ export const categoryName = (category: Category): string => (category === 'UNKNO
 export const filtersWeather = ({ categories, onlyHazards }: MapFilter): boolean =>
   onlyHazards || categories.length < CATEGORIES.length;
 
-export const isActive = (filter: MapFilter): boolean =>
-  filtersWeather(filter) || filter.types.length < AIRPORT_TYPES.length;
+export const filtersTypes = ({ types }: MapFilter): boolean => types.length < AIRPORT_TYPES.length;
+
+export const isActive = (filter: MapFilter): boolean => filtersWeather(filter) || filtersTypes(filter);
 
 /** The filter picks some weather out of the rest, and most of it is at the small fields that low zoom leaves out. */
 export function huntsWeather({ categories, onlyHazards }: MapFilter): boolean {

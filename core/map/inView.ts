@@ -1,40 +1,26 @@
 // The airports within the frame, whether or not thinning left them a marker.
 import { uniqBy } from 'es-toolkit';
 import { areaOf, within } from './area';
-import { type Candidates, matching, worstFirst } from './choose';
-import { filtersWeather, type MapFilter } from './filter';
-import type { MapWeather } from './outlook';
+import { matching, ofChosenTypes, type View, worstFirst } from './choose';
+import { filtersWeather } from './filter';
 import type { MapSite } from './sites';
 import type { Tally } from './tally';
-import type { Viewport } from './types';
 
-interface View {
-  viewport: Viewport;
-  candidates: Candidates;
-  filter: MapFilter;
-  weather: MapWeather;
-}
-
-function ofChosenTypes({
-  viewport,
-  candidates: { pool, corridor, favourites, pinned },
-  filter,
-}: View): MapSite[] {
-  const sites = within(areaOf(viewport), pool.concat(corridor, favourites, pinned));
-  return uniqBy(sites, ({ icao }) => icao).filter(({ type }) => filter.types.includes(type));
+function inFrame({ viewport, candidates: { pool, corridor, favourites, pinned } }: View): MapSite[] {
+  return uniqBy(within(areaOf(viewport), pool.concat(corridor, favourites, pinned)), ({ icao }) => icao);
 }
 
 /** The filter's matches, worst weather first. */
 export function listView(view: View): MapSite[] {
-  return worstFirst(matching(ofChosenTypes(view), view.filter, view.weather), view.weather);
+  return worstFirst(matching(inFrame(view), view), view.weather);
 }
 
 export function tallyView(view: View, drawn: readonly MapSite[]): Omit<Tally, 'byZoom'> {
   const { viewport, filter, weather } = view;
-  const sites = ofChosenTypes(view);
+  const sites = ofChosenTypes(inFrame(view), filter);
   return {
-    shown: matching(within(areaOf(viewport), drawn), filter, weather).length,
-    matches: matching(sites, filter, weather).length,
+    shown: matching(within(areaOf(viewport), drawn), view).length,
+    matches: matching(sites, view).length,
     rated: filtersWeather(filter)
       ? sites.filter(({ icao }) => !weather.outlookOf(icao).verdict.gap).length
       : null,

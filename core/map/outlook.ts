@@ -5,9 +5,9 @@ import { type Gap, gapVerdict, metarVerdict, ratedVerdict, type Verdict } from '
 import { type Forecast, forecastAt } from '../reports/forecast';
 import { freshnessOf } from '../reports/freshness';
 import { type Hazard, hazardsOf } from '../reports/hazards';
-import type { Sky, TafReport, Visibility } from '../reports/types';
+import type { Sky, Visibility } from '../reports/types';
 import type { Format } from '../units/format';
-import type { LeanMetar, LeanTaf, StoredWeather } from './storedWeather';
+import { type LeanMetar, type LeanTaf, type StoredWeather, withPeriods } from './storedWeather';
 
 export interface Outlook {
   verdict: Verdict;
@@ -61,10 +61,8 @@ export function forecastOutlook(forecast: Forecast | null): Outlook {
 }
 
 function outlookFrom(report: LeanMetar | LeanTaf, { now, forecastTime, rules }: Moment): Outlook {
-  if ('periods' in report) {
-    const taf = { ...report, periods: JSON.parse(report.periods) } as unknown as TafReport;
-    return forecastOutlook(forecastAt(taf, forecastTime ?? now, rules));
-  }
+  if ('periods' in report)
+    return forecastOutlook(forecastAt(withPeriods(report), forecastTime ?? now, rules));
   const verdict = metarVerdict(report, rules, now);
   return verdict.gap === 'tooOld'
     ? gapOutlook('tooOld')

@@ -34,6 +34,7 @@ type Row = [
   rank: number,
   chance: number,
 ];
+const CODE_LENGTH = 4;
 const ROW = 'json_array(station_codes, name, type, lat, lon, rank, report_chance)';
 
 /** Most important first. `from` is what follows FROM, and yields rows of `airport`. */
@@ -45,7 +46,7 @@ export async function selectSites(
   const rows = await selectJson<Row>(db, ROW, from, params);
   // By index: without a JIT compiler, destructuring an array runs an iterator.
   const sites = rows.map((row): MapSite => {
-    const stationCodes = row[0].split(' ');
+    const stationCodes = row[0].length > CODE_LENGTH ? row[0].split(' ') : [row[0]];
     return {
       icao: stationCodes[0]!,
       stationCodes,
@@ -64,9 +65,17 @@ export async function selectSites(
 
 type Condition = [sql: string, params: SqlValue[]];
 
+/** Ranks run through the large airports, then the medium ones. Stopping at their end spares most of the table. */
+function rankLimit(types: string[]): string {
+  if (types.some((type) => type !== 'large' && type !== 'medium')) return '';
+  const leading = types.includes('medium') ? "'large', 'medium'" : "'large'";
+  return `rank < (SELECT min(rank) FROM airport WHERE type NOT IN (${leading})) AND`;
+}
+
 function admitted(admission: Admission): Condition {
-  const entries = Object.entries(admission);
-  return [`(${entries.map(() => 'type = ? AND report_chance >= ? OR ').join('')}false)`, entries.flat()];
+  const types = Object.keys(admission);
+  const choices = types.map(() => 'type = ? AND report_chance >= ? OR ').join('');
+  return [`${rankLimit(types)} (${choices}false)`, Object.entries(admission).flat()];
 }
 
 function admittedIn({ admission, area }: SiteQuery): Condition {

@@ -24,6 +24,15 @@ export type LeanTaf = Pick<TafReport, 'status' | 'validFrom' | 'validTo'> & {
   periods: string;
 };
 
+const parsedTafs = new WeakMap<LeanTaf, TafReport>();
+
+/** All that `forecastAt` reads of a TAF. It is parsed once, however many hours the scrubber passes. */
+export function withPeriods(taf: LeanTaf): TafReport {
+  if (!parsedTafs.has(taf))
+    parsedTafs.set(taf, { ...taf, periods: JSON.parse(taf.periods) } as LeanTaf & TafReport);
+  return parsedTafs.get(taf)!;
+}
+
 const EXPRESSIONS = {
   metar: jsonObject<LeanMetar>({ airport: 'plain', ...pick(METAR_FIELDS, RATED_METAR_FIELDS) }),
   taf: jsonObject<LeanTaf>({

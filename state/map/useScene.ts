@@ -1,11 +1,11 @@
 // Everything that the map shows for one view, filter, route and time, and the feed that keeps it fresh.
 import { useMemo, useState } from 'react';
-import { type Candidates, chooseSites, rankSites } from '../../core/map/choose';
+import { chooseSites, type View } from '../../core/map/choose';
 import type { MapFilter } from '../../core/map/filter';
 import { forecastTimeAt } from '../../core/map/forecastTime';
 import { createMarkerMaker } from '../../core/map/markers';
 import { createMapWeather, givenUp, type MapWeather, type Moment } from '../../core/map/outlook';
-import { type Plan, planView } from '../../core/map/plan';
+import { planView } from '../../core/map/plan';
 import { sitesToAsk } from '../../core/map/requests';
 import type { MapSite } from '../../core/map/sites';
 import { lastAnswerAt } from '../../core/map/storedWeather';
@@ -27,9 +27,9 @@ export interface SceneChoices {
 }
 
 export interface Scene extends SceneChoices, Pick<ReadCandidates, 'retryAirports'> {
-  plan: Plan | null;
+  /** Null until the first airports are read. */
+  view: View | null;
   moment: Moment;
-  candidates: Candidates;
   weather: MapWeather;
   drawn: readonly MapSite[];
   markers: readonly MapMarker[];
@@ -40,8 +40,8 @@ export interface Scene extends SceneChoices, Pick<ReadCandidates, 'retryAirports
 const NONE: readonly MapSite[] = [];
 
 /** The last value that was not null. */
-function useHeld<Value>(value: Value | null, first: Value): Value {
-  const [held, setHeld] = useState(first);
+function useHeld<Value>(value: Value | null): Value | null {
+  const [held, setHeld] = useState(value);
   if (value !== null && value !== held) setHeld(value);
   return value ?? held;
 }
@@ -61,25 +61,22 @@ export function useScene(choices: SceneChoices): Scene {
   );
 
   const awaited = useMemo(() => createMapWeather(reads, moment), [reads, moment]);
-  const ranking = useMemo(
-    () => (current ? rankSites(candidates, filter, awaited) : null),
-    [current, candidates, filter, awaited],
-  );
-  // Until a new view's airports are read its markers stay, since thinning the last view's would flicker at the edges.
-  const drawn = useHeld(
+  // Until a new view's airports are read the last view stays, since thinning its pool anew would flicker at the edges.
+  const read = useHeld(
     useMemo(
-      () => ranking && viewport && plan && chooseSites(ranking, viewport, plan),
-      [ranking, viewport, plan],
+      () => (current && viewport && plan ? { viewport, plan, filter, candidates } : null),
+      [current, viewport, plan, filter, candidates],
     ),
-    NONE,
   );
+  const view = useMemo(() => read && { ...read, weather: awaited }, [read, awaited]);
+  const drawn = useMemo(() => (view ? chooseSites(view) : NONE), [view]);
 
   const asked = useMemo(
-    () => (current && plan ? sitesToAsk(kind, { plan, filter, candidates, drawn }) : null),
-    [current, kind, plan, filter, candidates, drawn],
+    () => (view && current ? sitesToAsk(kind, view, drawn) : NONE),
+    [view, current, kind, drawn],
   );
   const dataFrom = useMemo(() => lastAnswerAt(reads, drawn), [reads, drawn]);
-  const feed = useFeed(kind, asked ?? NONE, { dataFrom, readFailed: cacheFailed });
+  const feed = useFeed(kind, asked, { dataFrom, readFailed: cacheFailed });
 
   const failed = feed.failure !== null || feed.offline || retryAirports !== null;
   const coverage = failed ? 'failed' : !current || feed.refreshing ? 'loading' : 'complete';
@@ -91,5 +88,5 @@ export function useScene(choices: SceneChoices): Scene {
     [makeMarkers, drawn, weather, moment, selectedIcao],
   );
 
-  return { ...choices, plan, moment, candidates, weather, drawn, markers, feed, coverage, retryAirports };
+  return { ...choices, view, moment, weather, drawn, markers, feed, coverage, retryAirports };
 }

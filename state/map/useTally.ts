@@ -10,34 +10,22 @@ import { describeTally, type Statement } from '../../core/map/tally';
 import { useRuntime } from '../runtime';
 import type { Scene } from './useScene';
 
-export function useTally({
-  viewport,
-  plan,
-  filter,
-  candidates,
-  weather,
-  drawn,
-  coverage,
-  step,
-}: Scene): Statement | null {
+export function useTally({ view, filter, drawn, coverage, step }: Scene): Statement | null {
   const { airports } = useRuntime();
   const byWeather = filtersWeather(filter);
   // The pool holds only what this zoom could draw, so a filter by type alone is counted in the database.
   const { data: ofTypes } = useQuery({
-    queryKey: ['map', 'count', viewport, filter.types],
-    queryFn: () => countSites(airports, { area: areaOf(viewport!), admission: admitAll(filter.types) }),
-    enabled: viewport !== null && !byWeather,
+    queryKey: ['map', 'count', view?.viewport, filter.types],
+    queryFn: () => countSites(airports, { area: areaOf(view!.viewport), admission: admitAll(filter.types) }),
+    enabled: view !== null && !byWeather,
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
-  const tally = useMemo(
-    () => viewport && tallyView({ viewport, candidates, filter, weather }, drawn),
-    [viewport, candidates, filter, weather, drawn],
-  );
+  const tally = useMemo(() => view && tallyView(view, drawn), [view, drawn]);
   const matches = byWeather ? tally?.matches : ofTypes;
-  if (!tally || matches === undefined) return null;
+  if (!tally || view?.filter !== filter || matches === undefined) return null;
   return describeTally(
-    { ...tally, matches, byZoom: byWeather && !!plan?.moreOnZoom },
+    { ...tally, matches, byZoom: byWeather && view.plan.moreOnZoom },
     coverage,
     step === 0 ? 'report' : 'forecast',
   );

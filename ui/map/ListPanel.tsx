@@ -13,13 +13,13 @@ import { Panel, type PanelFrame } from './Panel';
 import { SiteRow } from './SiteRow';
 
 /** What the list leaves out, and how to see it. */
-function footnote({ coverage, plan, filter, step }: Scene, empty: boolean): string {
+function footnote({ coverage, view, filter, step }: Scene, empty: boolean): string {
   if (coverage === 'failed')
     return 'The weather could not be loaded in full, so there may be worse than is listed.';
   if (coverage === 'loading' && empty) return 'Checking the weather…';
-  if (plan?.moreOnZoom)
+  if (view?.plan.moreOnZoom)
     return 'More airports join as you zoom in. “Only IFR/LIFR” in the filter looks at all of them.';
-  if (plan?.pool === 'reporting' && step > 0) return 'Zoom in for the forecasts of small airports.';
+  if (view?.plan.pool === 'reporting' && step > 0) return 'Zoom in for the forecasts of small airports.';
   if (!empty) return '';
   return isActive(filter)
     ? 'Nothing in view matches. Zoom out, or clear the filter.'
@@ -27,12 +27,9 @@ function footnote({ coverage, plan, filter, step }: Scene, empty: boolean): stri
 }
 
 export function ListPanel({ scene, ...frame }: PanelFrame & { scene: Scene }): ReactElement {
-  const { viewport, candidates, filter, weather, moment } = scene;
+  const { view, weather, moment } = scene;
   const format = useFormat();
-  const sites = useMemo(
-    () => (viewport ? listView({ viewport, candidates, filter, weather }) : []),
-    [viewport, candidates, filter, weather],
-  );
+  const sites = useMemo(() => (view ? listView(view) : []), [view]);
   const note = footnote(scene, sites.length === 0);
   return (
     <Panel
@@ -43,7 +40,7 @@ export function ListPanel({ scene, ...frame }: PanelFrame & { scene: Scene }): R
           ? 'Worst weather first'
           : `Forecast for ${format.clock(moment.forecastTime)}`
       }
-      subtitle={`${counted(sites.length, 'airport')} ${scene.plan?.moreOnZoom ? 'at this zoom' : 'in view'}`}
+      subtitle={`${counted(sites.length, 'airport')} ${view?.plan.moreOnZoom ? 'at this zoom' : 'in view'}`}
       items={sites}
       keyOf={({ icao }) => icao}
       renderItem={({ item }) => {
