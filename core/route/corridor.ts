@@ -24,6 +24,8 @@ export interface Passing {
 
 /** Closely spaced points from one end of a leg to the other. */
 export function legLine(from: Position, to: Position): Position[] {
+  // No bearing leads anywhere in particular from a pole, so the line is laid from its other end.
+  if (Math.abs(from.lat) > Math.abs(to.lat)) return legLine(to, from).reverse();
   const km = distanceKm(from, to);
   const steps = Math.max(1, Math.ceil(km / STEP_KM));
   const between = range(1, steps).map((step) => positionToward(from, to, (km * step) / steps));

@@ -21,7 +21,14 @@ let nextRank = 1;
 
 /** Each is less important than the last one made. */
 export const site = (icao, lat = 0, lon = 0, rest = {}) => ({
-  icao, stationCodes: [icao], name: `${icao} Field`, type: 'large', rank: nextRank++, reportChance: 90, lat, lon,
+  icao,
+  stationCodes: [icao],
+  name: `${icao} Field`,
+  type: 'large',
+  rank: nextRank++,
+  reportChance: 90,
+  lat,
+  lon,
   ...project({ lat, lon }),
   ...rest,
 });
@@ -32,11 +39,14 @@ export const momentAt = (forecastTime = null) => ({ now: NOW, forecastTime, rule
 
 /** `answers` maps a code to a report, its groups, or null for "asked, and it has none". */
 export function stored(answers, kind = 'metar') {
-  const decode = (groups) => (kind === 'metar' ? metar(groups) : { ...taf(groups), periods: JSON.stringify(taf(groups).periods) });
+  const decode = (groups) =>
+    kind === 'metar' ? metar(groups) : { ...taf(groups), periods: JSON.stringify(taf(groups).periods) };
   const reports = Object.entries(answers).filter(([, answer]) => answer);
   return {
     kind,
-    reports: new Map(reports.map(([icao, answer]) => [icao, typeof answer === 'string' ? decode(answer) : answer])),
+    reports: new Map(
+      reports.map(([icao, answer]) => [icao, typeof answer === 'string' ? decode(answer) : answer]),
+    ),
     askedAt: new Map(Object.keys(answers).map((icao) => [icao, NOW])),
   };
 }
@@ -47,7 +57,8 @@ export const weatherOf = (answers, forecastTime = null) =>
 export function viewOf({ camera = {}, filter = NO_FILTER, answers = {}, ...candidates }) {
   const viewport = { lat: 0, lon: 0, zoom: 4, ...PHONE_FRAME, ...camera };
   return {
-    viewport, filter,
+    viewport,
+    filter,
     plan: planView(viewport, filter),
     candidates: { pool: [], corridor: [], favourites: [], pinned: [], ...candidates },
     weather: weatherOf(answers),
@@ -60,4 +71,8 @@ export function apart(a, b) {
   return Math.hypot(Math.min(across, 1 - across), a.y - b.y);
 }
 
-export const closestPair = (points) => points.reduce((least, a, index) => Math.min(least, ...points.slice(0, index).map((b) => apart(a, b))), Infinity);
+export const closestPair = (points) =>
+  points.reduce(
+    (least, a, index) => Math.min(least, ...points.slice(0, index).map((b) => apart(a, b))),
+    Infinity,
+  );

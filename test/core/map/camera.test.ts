@@ -15,17 +15,36 @@ const frame = { width: 390, height: 844, top: 70, bottom: 400 };
 function showsAll(camera, positions) {
   const area = areaOf({ ...camera, ...frame });
   const points = worldPoints(camera.zoom);
-  const clear = { ...area, north: area.north + frame.top / points, south: area.south - frame.bottom / points };
+  const clear = {
+    ...area,
+    north: area.north + frame.top / points,
+    south: area.south - frame.bottom / points,
+  };
   return within(clear, positions.map(project)).length === positions.length;
 }
 
 test('any great circle is fitted between the controls', () => {
-  const places = fc.record({ lat: fc.integer({ min: -60, max: 80 }), lon: fc.integer({ min: -180, max: 180 }) });
-  fc.assert(fc.property(places, places, (from, to) => showsAll(cameraFitting(legLine(from, to), frame), legLine(from, to))));
+  const places = fc.record({
+    lat: fc.integer({ min: -60, max: 80 }),
+    lon: fc.integer({ min: -180, max: 180 }),
+  });
+  fc.assert(
+    fc.property(places, places, (from, to) =>
+      showsAll(cameraFitting(legLine(from, to), frame), legLine(from, to)),
+    ),
+  );
 });
 
 test('a hop across the date line is fitted closely, not the long way round', () => {
-  expect(cameraFitting([{ lat: -17, lon: 179 }, { lat: -17, lon: -179 }], frame).zoom).toBeGreaterThan(7);
+  expect(
+    cameraFitting(
+      [
+        { lat: -17, lon: 179 },
+        { lat: -17, lon: -179 },
+      ],
+      frame,
+    ).zoom,
+  ).toBeGreaterThan(7);
 });
 
 test('the map moves to uncover an airport under the callout, and for no other', () => {
@@ -55,10 +74,22 @@ describe('a link', () => {
   const present = { lat: 1, lon: 2, zoom: 3 };
 
   test.each([
-    [{ lat: '37.6', lon: '-122.4', zoom: '0' }, { lat: 37.6, lon: -122.4, zoom: 0 }],
-    [{ lat: ' 50,5', lon: '190' }, { lat: 50.5, lon: -170, zoom: 8 }],
-    [{ lat: '0', lon: '0', zoom: '99' }, { lat: 0, lon: 0, zoom: 8 }],
-    [{ lat: '91', lon: '8', zoom: '6' }, { ...present, zoom: 6 }],
+    [
+      { lat: '37.6', lon: '-122.4', zoom: '0' },
+      { lat: 37.6, lon: -122.4, zoom: 0 },
+    ],
+    [
+      { lat: ' 50,5', lon: '190' },
+      { lat: 50.5, lon: -170, zoom: 8 },
+    ],
+    [
+      { lat: '0', lon: '0', zoom: '99' },
+      { lat: 0, lon: 0, zoom: 8 },
+    ],
+    [
+      { lat: '91', lon: '8', zoom: '6' },
+      { ...present, zoom: 6 },
+    ],
     [{ lat: '50' }, present],
     [{ lat: '', lon: '', zoom: '' }, present],
     [{ lat: 'NaN', lon: 'Infinity', zoom: '0x10' }, present],
@@ -67,6 +98,10 @@ describe('a link', () => {
   });
 
   test('names an airport in any case, and nothing that is not a code', () => {
-    expect(['ksfo ', 'KSFO; --', ''].map((airport) => readMapLink({ airport }).airport)).toEqual(['KSFO', null, null]);
+    expect(['ksfo ', 'KSFO; --', ''].map((airport) => readMapLink({ airport }).airport)).toEqual([
+      'KSFO',
+      null,
+      null,
+    ]);
   });
 });

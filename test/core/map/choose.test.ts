@@ -34,7 +34,9 @@ describe('of airports too close to be told apart', () => {
   });
 
   test('a weather filter keeps the worst', () => {
-    expect(chosen({ filter: ONLY_POOR, answers: { HUBB: VFR, NEXT: IFR, STRP: LIFR, FARR: MVFR } })).toEqual(['STRP']);
+    expect(chosen({ filter: ONLY_POOR, answers: { HUBB: VFR, NEXT: IFR, STRP: LIFR, FARR: MVFR } })).toEqual([
+      'STRP',
+    ]);
   });
 
   test('favourites and the selected airport are all drawn, in place of the others', () => {
@@ -48,7 +50,9 @@ describe('of airports too close to be told apart', () => {
 });
 
 test('a filter hides a favourite that does not match, but not the selected airport', () => {
-  expect(chosen({ filter: ONLY_POOR, favourites: [hub], pinned: [far], answers: { HUBB: VFR, FARR: VFR } })).toEqual(['FARR']);
+  expect(
+    chosen({ filter: ONLY_POOR, favourites: [hub], pinned: [far], answers: { HUBB: VFR, FARR: VFR } }),
+  ).toEqual(['FARR']);
 });
 
 test('"Only hazards" finds a thunderstorm in VFR, and not one of four hours ago', () => {
@@ -59,9 +63,17 @@ test('"Only hazards" finds a thunderstorm in VFR, and not one of four hours ago'
 
 test('the cap holds against airports packed as tightly as the spacing allows, and spares the selected one', () => {
   const stepDeg = (27.1 * 360) / (256 * 2 ** 8);
-  const lattice = Array.from({ length: 1600 }, (_, index) => site(`L${index}`, (Math.floor(index / 40) - 20) * stepDeg, ((index % 40) - 20) * stepDeg));
+  const lattice = Array.from({ length: 1600 }, (_, index) =>
+    site(`L${index}`, (Math.floor(index / 40) - 20) * stepDeg, ((index % 40) - 20) * stepDeg),
+  );
   const answers = Object.fromEntries(lattice.map(({ icao }) => [icao, IFR]));
-  const drawn = chosen({ pool: lattice, pinned: [site('LAST')], answers, filter: ONLY_POOR, camera: { zoom: 8 } });
+  const drawn = chosen({
+    pool: lattice,
+    pinned: [site('LAST')],
+    answers,
+    filter: ONLY_POOR,
+    camera: { zoom: 8 },
+  });
   expect(drawn).toHaveLength(MAX_MARKERS);
   expect(drawn).toContain('LAST');
 });

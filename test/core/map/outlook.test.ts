@@ -18,7 +18,11 @@ test.each([
   [observed(IFR, 4), 'Too old', NO_DATA_COLOR, false],
   [null, 'No report', NO_DATA_COLOR, false],
 ])('marker %# says and shows its verdict', (answer, words, color, hollow) => {
-  expect(markerIn(weatherOf({ EGPF: answer }))).toMatchObject({ label: `EGPF, EGPF Field, ${words}`, color, hollow });
+  expect(markerIn(weatherOf({ EGPF: answer }))).toMatchObject({
+    label: `EGPF, EGPF Field, ${words}`,
+    color,
+    hollow,
+  });
 });
 
 test('after a failure, what is cached stands and the rest is no longer loading', () => {
@@ -28,7 +32,10 @@ test('after a failure, what is cached stands and the rest is no longer loading',
 
 test('a marker is made anew only when its weather, colour or selection changes', () => {
   const make = createMarkerMaker();
-  const lime = { ...momentAt(), rules: { ...STANDARD_RULES, VFR: { ...STANDARD_RULES.VFR, color: SWATCHES.lime } } };
+  const lime = {
+    ...momentAt(),
+    rules: { ...STANDARD_RULES, VFR: { ...STANDARD_RULES.VFR, color: SWATCHES.lime } },
+  };
   const markers = [
     [IFR, momentAt(), null],
     [IFR, momentAt(), 'KSFO'],
@@ -39,7 +46,8 @@ test('a marker is made anew only when its weather, colour or selection changes',
   expect(markers.map((marker) => markers.indexOf(marker))).toEqual([0, 0, 2, 3, 4]);
 });
 
-const CHANGEABLE = '24010KT 9999 FEW040 TEMPO 1514/1516 BKN008 PROB30 1518/1520 0400 FG PROB40 TEMPO 1521/1523 BKN020';
+const CHANGEABLE =
+  '24010KT 9999 FEW040 TEMPO 1514/1516 BKN008 PROB30 1518/1520 0400 FG PROB40 TEMPO 1521/1523 BKN020';
 
 test.each([
   [13, 'forecast VFR', 'Prevailing conditions'],
@@ -60,9 +68,15 @@ test('a time beyond the TAF is grey', () => {
 test('a METAR never colours a forecast, nor a TAF the present', () => {
   const later = momentAt(march(15, 15));
   expect(markerIn(createMapWeather([stored({ EGPF: VFR })], later)).color).toBe(NO_DATA_COLOR);
-  expect(markerIn(createMapWeather([stored({ EGPF: CHANGEABLE }, 'taf')], momentAt())).color).toBe(NO_DATA_COLOR);
+  expect(markerIn(createMapWeather([stored({ EGPF: CHANGEABLE }, 'taf')], momentAt())).color).toBe(
+    NO_DATA_COLOR,
+  );
 });
 
 test('the scrubber steps from the present through the coming whole hours', () => {
-  expect([0, 1, 24].map((step) => forecastTimeAt(step, march(15, 12, 40)))).toEqual([null, march(15, 13), march(16, 12)]);
+  expect([0, 1, 24].map((step) => forecastTimeAt(step, march(15, 12, 40)))).toEqual([
+    null,
+    march(15, 13),
+    march(16, 12),
+  ]);
 });

@@ -15,7 +15,10 @@ test('no two kept points are nearer than the spacing, also across the date line 
 test('a point that outranks all of its neighbours is kept', () => {
   forAny((ranked, spacing) => {
     const kept = new Set(thin(ranked, spacing));
-    return ranked.every((point, index) => kept.has(point) || ranked.slice(0, index).some((other) => apart(point, other) < spacing + 1e-9));
+    return ranked.every(
+      (point, index) =>
+        kept.has(point) || ranked.slice(0, index).some((other) => apart(point, other) < spacing + 1e-9),
+    );
   });
 });
 

@@ -22,16 +22,28 @@ const everyAirport = (await allAirports()).map(toMapSite);
 const answered = { airports, cache: await fullCache() };
 const unanswered = { airports, cache: emptyCache() };
 
-const show = (camera, filter = NO_FILTER, databases = answered) => openMap(databases, filter)({ ...PHONE_FRAME, ...camera });
+const show = (camera, filter = NO_FILTER, databases = answered) =>
+  openMap(databases, filter)({ ...PHONE_FRAME, ...camera });
 const typesOf = ({ drawn }) => AIRPORT_TYPES.filter((type) => drawn.some((site) => site.type === type));
 
 const places = fc.oneof(
   { weight: 3, arbitrary: fc.nat(everyAirport.length - 1).map((index) => everyAirport[index]) },
-  fc.record({ lat: fc.constantFrom(-90, -85, -17, 52, 85, 90), lon: fc.constantFrom(-180, -179.9, 0, 179.9) }),
+  fc.record({
+    lat: fc.constantFrom(-90, -85, -17, 52, 85, 90),
+    lon: fc.constantFrom(-180, -179.9, 0, 179.9),
+  }),
 );
 const frames = fc.constantFrom(PHONE_FRAME, { width: 320, height: 568 }, { width: 1366, height: 1024 });
-const viewports = fc.tuple(places, fc.noBias(fc.nat(100)), frames).map(([{ lat, lon }, tenths, frame]) => ({ lat, lon, zoom: tenths / 10, ...frame }));
-const filters = fc.constantFrom(NO_FILTER, NO_FILTER, ONLY_POOR, { ...NO_FILTER, categories: ['VFR'] }, { ...NO_FILTER, types: ['small', 'heliport'] });
+const viewports = fc
+  .tuple(places, fc.noBias(fc.nat(100)), frames)
+  .map(([{ lat, lon }, tenths, frame]) => ({ lat, lon, zoom: tenths / 10, ...frame }));
+const filters = fc.constantFrom(
+  NO_FILTER,
+  NO_FILTER,
+  ONLY_POOR,
+  { ...NO_FILTER, categories: ['VFR'] },
+  { ...NO_FILTER, types: ['small', 'heliport'] },
+);
 const forAny = (...args) => fc.assert(fc.asyncProperty(...args), { numRuns: 60 });
 
 describe('in any view', () => {
@@ -47,8 +59,13 @@ describe('in any view', () => {
     const pans = fc.integer({ min: -200, max: 200 });
     await forAny(viewports, filters, pans, pans, async (from, filter, right, down) => {
       const points = worldPoints(from.zoom);
-      const to = { ...from, lat: latAt(mercatorY(from.lat) + down / points), lon: wrapLongitude(from.lon + (360 * right) / points) };
-      const shared = ({ drawn, markers }) => within(areaOf(from), within(areaOf(to), drawn)).map((site) => markers[drawn.indexOf(site)]);
+      const to = {
+        ...from,
+        lat: latAt(mercatorY(from.lat) + down / points),
+        lon: wrapLongitude(from.lon + (360 * right) / points),
+      };
+      const shared = ({ drawn, markers }) =>
+        within(areaOf(from), within(areaOf(to), drawn)).map((site) => markers[drawn.indexOf(site)]);
       const map = openMap(answered, filter);
       const [before, after] = [shared(await map(from)), shared(await map(to))];
       expect(codes(after)).toEqual(codes(before));
@@ -56,7 +73,7 @@ describe('in any view', () => {
     });
   });
 
-  test('the answer does not change what is asked for, which takes in every marker and three batches at most', async () => {
+  test('the answer does not change what is asked for, which is three batches at most', async () => {
     await forAny(viewports, filters, async (viewport, filter) => {
       const [before, after] = [await show(viewport, filter, unanswered), await show(viewport, filter)];
       const asked = sitesToAsk('metar', before, before.drawn);
@@ -67,7 +84,10 @@ describe('in any view', () => {
 
   test('the database finds the same airports as a look at every one', async () => {
     await forAny(viewports, fc.subarray([...AIRPORT_TYPES]), async (viewport, types) => {
-      const query = { area: areaOf({ ...viewport, zoom: viewport.zoom / 2 + 2 }), admission: admitAll(types) };
+      const query = {
+        area: areaOf({ ...viewport, zoom: viewport.zoom / 2 + 2 }),
+        admission: admitAll(types),
+      };
       const expected = within(query.area, everyAirport).filter(({ type }) => types.includes(type));
       expect(codes(await sitesIn(airports, query)).join()).toBe(codes(expected).join());
       expect(await countSites(airports, query)).toBe(expected.length);
@@ -84,11 +104,16 @@ test.each([
   expect(typesOf(await show({ lat: 41, lon: -90, zoom }))).toEqual(types);
 });
 
-test.each(AIRPORT_TYPES)('every %s airport can be reached by zooming in, and its type alone fills the world view', async (type) => {
-  const { icao, lat, lon } = everyAirport.findLast((airport) => airport.type === type);
-  expect(codes((await show({ lat, lon, zoom: 14 })).drawn)).toContain(icao);
-  expect(typesOf(await show({ lat: 30, lon: -90, zoom: 1 }, { ...NO_FILTER, types: [type] }))).toEqual([type]);
-});
+test.each(AIRPORT_TYPES)(
+  'every %s airport can be reached by zooming in, and its type alone fills the world view',
+  async (type) => {
+    const { icao, lat, lon } = everyAirport.findLast((airport) => airport.type === type);
+    expect(codes((await show({ lat, lon, zoom: 14 })).drawn)).toContain(icao);
+    expect(typesOf(await show({ lat: 30, lon: -90, zoom: 1 }, { ...NO_FILTER, types: [type] }))).toEqual([
+      type,
+    ]);
+  },
+);
 
 test('"Only IFR/LIFR" shows small fields from afar by way of the bulk file, and asks by code when close', async () => {
   const wide = await show({ lat: 42, lon: -97, zoom: 3 }, ONLY_POOR);
@@ -103,9 +128,14 @@ test('forecasts are asked for the drawn airports first', async () => {
   expect(sitesToAsk('taf', view, view.drawn).slice(0, view.drawn.length)).toEqual(view.drawn);
 });
 
-test.each([179.99, -180])('a view from longitude %s has airports on both sides of the date line', async (lon) => {
-  expect(codes((await show({ lat: -16.6, lon, zoom: 9 })).drawn)).toEqual(expect.arrayContaining(['NFFR', 'NFNM']));
-});
+test.each([179.99, -180])(
+  'a view from longitude %s has airports on both sides of the date line',
+  async (lon) => {
+    expect(codes((await show({ lat: -16.6, lon, zoom: 9 })).drawn)).toEqual(
+      expect.arrayContaining(['NFFR', 'NFNM']),
+    );
+  },
+);
 
 test('the airport at the South Pole is drawn on the edge of the map', async () => {
   expect(codes((await show({ lat: -85, lon: 0, zoom: 8 })).drawn)).toContain('NZSP');

@@ -8,13 +8,21 @@ const route = { waypoints: [sites[0], sites[3]], passings: sites.map((each) => (
 
 function brief(answers, failed = false) {
   const { listed, worst, headline, count } = briefRoute(route, weatherOf(answers), failed);
-  return [`${headline}: ${spokenVerdict(worst)}`, count.text, listed.map((passing) => passing.site.icao).join(' ')];
+  return [
+    `${headline}: ${spokenVerdict(worst)}`,
+    count.text,
+    listed.map((passing) => passing.site.icao).join(' '),
+  ];
 }
 
 const FINE = { FROM: VFR, AWOS: VFR, FARM: null, DEST: VFR };
 
 test('a fine route says so, and leaves out the fields that do not report', () => {
-  expect(brief(FINE)).toEqual(['Worst on the way: VFR', '3 airports · none stale or unknown', 'FROM AWOS DEST']);
+  expect(brief(FINE)).toEqual([
+    'Worst on the way: VFR',
+    '3 airports · none stale or unknown',
+    'FROM AWOS DEST',
+  ]);
 });
 
 test('the worst counts even when stale, and a silent destination is unknown', () => {
@@ -26,7 +34,11 @@ test('the worst counts even when stale, and a silent destination is unknown', ()
 });
 
 test('hazards and partial reports are counted under a VFR headline', () => {
-  const [, count] = brief({ ...FINE, AWOS: '24020G35KT 9999 FEW040 15/08 Q1015', DEST: '24010KT 9999 15/08 Q1015' });
+  const [, count] = brief({
+    ...FINE,
+    AWOS: '24020G35KT 9999 FEW040 15/08 Q1015',
+    DEST: '24010KT 9999 15/08 Q1015',
+  });
   expect(count).toBe('3 airports · 1 partial · 1 with hazards');
 });
 
@@ -36,9 +48,15 @@ test('VFR is not announced while any airport is still to answer', () => {
 
 test('after a failure, cached VFR is no all-clear, and cached IFR is still told', () => {
   expect(brief(FINE, true)[0]).toBe('Could not check the whole way: Not loaded');
-  expect(brief({ AWOS: IFR }, true)).toEqual(['Worst known, and there may be worse: IFR', '3 airports · 2 unknown', 'FROM AWOS DEST']);
+  expect(brief({ AWOS: IFR }, true)).toEqual([
+    'Worst known, and there may be worse: IFR',
+    '3 airports · 2 unknown',
+    'FROM AWOS DEST',
+  ]);
 });
 
 test('a route on which nothing reports has no category', () => {
-  expect(brief({ FROM: null, AWOS: null, FARM: null, DEST: null })[0]).toBe('No weather known on the way: Unknown');
+  expect(brief({ FROM: null, AWOS: null, FARM: null, DEST: null })[0]).toBe(
+    'No weather known on the way: Unknown',
+  );
 });

@@ -2,7 +2,21 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { readCodes } from '../../../core/route/readCodes';
 
-test.each(['kpao ktrk', 'KPAO-KTRK', ' Kpao ,\r\n kTRK. ', 'KPAO – KTRK', 'KPAO→KTRK', 'kpao -> ktrk', 'KPAO..KTRK', 'KPAO/KTRK', 'kpao to ktrk', 'KPAO DCT KTRK', '“KPAO”\u00A0(KTRK)', 'ＫＰＡＯ　ＫＴＲＫ', '\uFEFFKP\u00ADAO ✈️ KTRK\u200E'])('reads %j as KPAO KTRK', (text) => {
+test.each([
+  'kpao ktrk',
+  'KPAO-KTRK',
+  ' Kpao ,\r\n kTRK. ',
+  'KPAO – KTRK',
+  'KPAO→KTRK',
+  'kpao -> ktrk',
+  'KPAO..KTRK',
+  'KPAO/KTRK',
+  'kpao to ktrk',
+  'KPAO DCT KTRK',
+  '“KPAO”\u00A0(KTRK)',
+  'ＫＰＡＯ　ＫＴＲＫ',
+  '\uFEFFKP\u00ADAO ✈️ KTRK\u200E',
+])('reads %j as KPAO KTRK', (text) => {
   expect(readCodes(text)).toEqual(['KPAO', 'KTRK']);
 });
 
