@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
   },
   beforeControl: { paddingRight: 0 },
   words: { flex: 1, gap: 1 },
-  control: { paddingRight: space.xs },
+  control: { alignSelf: 'flex-start', paddingTop: 1, paddingRight: space.xs },
 });
