@@ -1,0 +1,50 @@
+// A titled card of frequencies or runways, each with its figure on the right, or beneath when both do not fit.
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { FacilityLine } from '../../core/info/airportFacts';
+import { space } from '../../theme';
+import { RowsCard } from '../Card';
+import { Section } from '../Section';
+import { Text } from '../Text';
+
+function FacilityRow({ title, detail, figure }: FacilityLine): ReactElement {
+  return (
+    <View accessible style={styles.row}>
+      <View style={styles.firstLine}>
+        <Text variant="strong" style={styles.title}>
+          {title}
+        </Text>
+        <Text variant="figure">
+          {figure.value}
+          <Text variant="label" style={styles.unit}>{` ${figure.unit}`}</Text>
+        </Text>
+      </View>
+      {detail !== '' && <Text variant="small">{detail}</Text>}
+    </View>
+  );
+}
+
+export function FacilityList({ title, lines }: { title: string; lines: FacilityLine[] }): ReactElement {
+  return (
+    <Section title={title}>
+      <RowsCard>
+        {lines.map((line, index) => (
+          <FacilityRow key={index} {...line} />
+        ))}
+        {lines.length === 0 && (
+          <Text variant="secondary" style={styles.row}>
+            {`The data lists no ${title.toLowerCase()} here. Check the official charts.`}
+          </Text>
+        )}
+      </RowsCard>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  firstLine: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.lg },
+  title: { flexShrink: 1 },
+  // A nested line height would replace the figure's on Android.
+  unit: { lineHeight: undefined },
+});
