@@ -1,10 +1,18 @@
-// Where a neighbour lies, in words.
-import type { Airport, NearbyAirport } from '../airports/types';
+// Where a neighbour lies and what it offers, in words.
+import { compact } from 'es-toolkit';
+import { type Airport, AIRPORT_TYPE_NAMES, type NearbyAirport } from '../airports/types';
 import { compassPoint } from '../units/compass';
 import type { Format } from '../units/format';
 import { formatDirection } from '../units/quantities';
 
 type Elevated = Pick<Airport, 'elevationFt'>;
+
+const FAR_KM = 50;
+/** Enough to turn a VFR ceiling at one airport into an MVFR or IFR one at the other. */
+const FAR_APART_FT = 1000;
+
+const riseFt = (from: Elevated, to: Elevated): number | null =>
+  from.elevationFt === null || to.elevationFt === null ? null : to.elevationFt - from.elevationFt;
 
 /** "12 km north-east (047° true)" */
 export function whereabouts({ distanceKm, bearingDeg }: NearbyAirport, format: Format): string {
@@ -13,8 +21,36 @@ export function whereabouts({ distanceKm, bearingDeg }: NearbyAirport, format: F
 
 /** "340 ft higher": the neighbour, as seen from the airport. */
 export function heightDifference(from: Elevated, neighbour: Elevated, format: Format): string {
-  if (from.elevationFt === null || neighbour.elevationFt === null) return 'height difference unknown';
-  const riseFt = neighbour.elevationFt - from.elevationFt;
-  const { value, text } = format.height(Math.abs(riseFt));
-  return value === '0' ? 'same height' : `${text} ${riseFt > 0 ? 'higher' : 'lower'}`;
+  const rise = riseFt(from, neighbour);
+  if (rise === null) return 'height difference unknown';
+  const { value, text } = format.height(Math.abs(rise));
+  return value === '0' ? 'same height' : `${text} ${rise > 0 ? 'higher' : 'lower'}`;
+}
+
+/** Why a neighbour's report may mislead more than usual. Empty when there is no such reason. */
+export function borrowingCaveats(
+  { airport, distanceKm }: NearbyAirport,
+  answeredWithinKm: number,
+  from?: Elevated,
+): string {
+  const rise = (from && riseFt(from, airport)) ?? 0;
+  const gaps = compact([
+    distanceKm > FAR_KM && 'far away',
+    Math.abs(rise) >= FAR_APART_FT && `much ${rise > 0 ? 'higher' : 'lower'}`,
+  ]);
+  return compact([
+    gaps.length > 0 && `${airport.icao} is ${gaps.join(' and ')}, so the weather here may be very different.`,
+    answeredWithinKm < distanceKm && 'Closer airports have not been checked yet.',
+  ]).join(' ');
+}
+
+/** What there is to land on. Null for an airfield unless its runway is wanted. */
+export function landingWords(
+  { type, longestRunwayFt }: Airport,
+  withRunway: boolean,
+  format: Format,
+): string | null {
+  if (type === 'heliport' || type === 'seaplane') return AIRPORT_TYPE_NAMES[type];
+  if (!withRunway) return null;
+  return `Longest runway ${longestRunwayFt === null ? 'unknown' : format.height(longestRunwayFt).text}`;
 }

@@ -1,7 +1,7 @@
 // The nearest airport with a current METAR or TAF: the cache at once, then what one request brings.
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import type { Airport } from '../../core/airports/types';
+import type { Airport, NearbyAirport } from '../../core/airports/types';
 import type { Position } from '../../core/geo/greatCircle';
 import { airportsOfArea, cellOf, inRangeOf } from '../../core/nearby/area';
 import { type AnyReport, bestNearby, type Reporting, reportingAmong } from '../../core/nearby/reporting';
@@ -18,7 +18,9 @@ export interface NearestReporting<Report> {
   status: 'found' | 'loading' | 'none' | 'failed';
   /** Null unless found. */
   nearest: Reporting<Report> | null;
-  /** Every airport in range with a current report, nearest first. */
+  /** Every airport in range, nearest first. Null until they have been read. */
+  around: NearbyAirport[] | null;
+  /** Those of them with a current report. */
   reporting: Reporting<Report>[];
   /** The source has answered for every airport nearer than this. */
   answeredWithinKm: number;
@@ -30,17 +32,17 @@ interface Area {
   failed: boolean;
 }
 
-const NO_AIRPORTS: Airport[] = [];
+const NOT_READ: Airport[] = [];
 
 function useArea(centre: Position): Area {
   const { airports } = useRuntime();
   const cell = cellOf(centre);
   const { data, isSuccess, isPlaceholderData, isError } = useQuery({
-    queryKey: ['area', cell],
+    queryKey: ['nearby', 'area', cell],
     queryFn: () => airportsOfArea(airports, cell),
     placeholderData: keepPreviousData,
   });
-  return { airports: data ?? NO_AIRPORTS, loaded: isSuccess && !isPlaceholderData, failed: isError };
+  return { airports: data ?? NOT_READ, loaded: isSuccess && !isPlaceholderData, failed: isError };
 }
 
 function useNearest<Report extends AnyReport>(
@@ -65,10 +67,18 @@ function useNearest<Report extends AnyReport>(
     return answeredWithinKm === Infinity && !feed.refreshing ? 'none' : 'loading';
   }
 
-  return { status: status(), nearest, reporting, answeredWithinKm };
+  return {
+    status: status(),
+    nearest,
+    around: airports === NOT_READ ? null : around,
+    reporting,
+    answeredWithinKm,
+  };
 }
 
-export function useNearestMetar(centre: Centre): NearestReporting<MetarReport> & Metars {
+export type NearestMetar = NearestReporting<MetarReport> & Metars;
+
+export function useNearestMetar(centre: Centre): NearestMetar {
   const area = useArea(centre);
   const metars = useMetars(area.airports);
   return { ...metars, ...useNearest(centre, area, metars) };

@@ -1,0 +1,62 @@
+// An airport in Nearby: which way and how far, what there is to land on, and its category.
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { NearbyAirport } from '../../core/airports/types';
+import type { Verdict } from '../../core/category/verdict';
+import { landingWords } from '../../core/nearby/words';
+import type { Format } from '../../core/units/format';
+import { formatDirection } from '../../core/units/quantities';
+import { space } from '../../theme';
+import { AirportRow } from '../airports/AirportRow';
+import { BadgeLine } from '../airports/BadgeLine';
+import { Text } from '../Text';
+import { BearingArrow } from './BearingArrow';
+
+interface NearbyRowProps {
+  nearby: NearbyAirport;
+  verdict: Verdict;
+  withRunway: boolean;
+  format: Format;
+}
+
+export function NearbyRow({ nearby, verdict, withRunway, format }: NearbyRowProps): ReactElement {
+  const { airport, distanceKm, bearingDeg } = nearby;
+  const landing = landingWords(airport, withRunway, format);
+  return (
+    <AirportRow
+      icao={airport.icao}
+      before={
+        <View style={styles.bearing}>
+          <BearingArrow bearingDeg={bearingDeg} />
+          <Text variant="label" maxFontSizeMultiplier={1.3}>
+            {formatDirection(bearingDeg)}
+          </Text>
+        </View>
+      }
+    >
+      <BadgeLine verdict={verdict}>
+        <View style={styles.firstLine}>
+          <Text variant="figure">{airport.icao}</Text>
+          <Text variant="control" tone="muted">
+            {format.distance(distanceKm).text}
+          </Text>
+        </View>
+      </BadgeLine>
+      <Text variant="secondary" tone="body">
+        {airport.name}
+      </Text>
+      {landing !== null && <Text variant="small">{landing}</Text>}
+    </AirportRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  bearing: { alignItems: 'center' },
+  firstLine: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.sm,
+  },
+});
