@@ -9,6 +9,7 @@ import {
   searchAirports,
   type SearchResult,
   TYPING_PAUSE_MS,
+  warmSearch,
 } from '../../core/airports/search/search';
 import { useRuntime } from '../runtime';
 
@@ -36,6 +37,7 @@ export function useSearch(): Search {
     ),
   );
   useEffect(() => ask.cancel, [ask]);
+  useQuery({ queryKey: ['search', 'warm'], queryFn: () => warmSearch(airports), gcTime: Infinity });
 
   // Each query has its own key, so a slow answer to an older one never shows in place of a newer one's.
   const {

@@ -14,9 +14,9 @@ import { NoMatchCard, StartCard } from './SearchCards';
 import { SearchField } from './SearchField';
 
 export function SearchScreen(): ReactElement {
-  const search = useSearch();
   const { paddingHorizontal } = usePageMargins();
   const recent = useRecentAirports();
+  const search = useSearch();
   const { result, failed } = search;
   const matches = useMemo(() => {
     if (failed) return [];

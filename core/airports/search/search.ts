@@ -25,6 +25,9 @@ export interface SearchResult {
 
 export const isSearchable = (text: string): boolean => text.trim().length >= MIN_QUERY_LENGTH;
 
+/** Reads the text that searches scan into SQLite's cache, so that the first is as quick as the rest. */
+export const warmSearch = (db: SqlDatabase): Promise<unknown> => db.all('SELECT count(*) FROM search');
+
 export async function searchAirports(
   db: SqlDatabase,
   text: string,
