@@ -1,5 +1,5 @@
 // Reads the ICAO format: a number, then the items Q) and A) to G).
-import { chunk, compact } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import { type Notice, readValidity } from './notice';
 import { NUMBER, type Piece } from './split';
 import { withoutTitles } from './titles';
@@ -10,24 +10,21 @@ const LEVEL = String.raw`(?:SFC|GND|UNL|FL ?\d+|\d+ ?(?:FT|M)(?:\s+(?:AGL|AMSL|M
 /** An H) after them shows F) and G) to be entries of a list in the text. */
 const LIMITS = new RegExp(String.raw`\sF\)\s*(${LEVEL})\s+G\)\s*(${LEVEL})\)?$(?!\s*H\))`, 'im');
 
-type Items = Partial<Record<string, string>>;
-
-/** The items up to E), which keeps its case and all that follows: its text may hold letters in brackets. */
-function readItems(written: string): Items {
-  const itemE = /\bE\)/i.exec(written);
-  const [, ...parts] = written
-    .slice(0, itemE?.index)
-    .toUpperCase()
-    .split(/\b([A-DQ])\)/);
-  const items: Items = { E: itemE ? written.slice(itemE.index + 2) : '' };
-  for (const [letter = '', value = ''] of chunk(parts, 2)) {
-    if (items.D === undefined) items[letter] = value;
-    else items.D += `${letter})${value}`;
-  }
-  return items;
+function cutAt(text: string, mark: RegExp): [before: string, after: string] {
+  const found = mark.exec(text);
+  return found ? [text.slice(0, found.index), text.slice(found.index + found[0].length)] : [text, ''];
 }
 
-function placesIn(item = ''): string[] {
+/** From the last item back, since D) and E) may hold letters in brackets. E) keeps its case and all that follows. */
+function readItems(written: string): Record<'A' | 'B' | 'C' | 'D' | 'E', string> {
+  const [upToD, E] = cutAt(written, /\bE\)/i);
+  const [upToC, D] = cutAt(upToD.toUpperCase(), /\bD\)/);
+  const [upToB, C] = cutAt(upToC, /\bC\)/);
+  const [upToA, B] = cutAt(upToB, /\bB\)/);
+  return { A: cutAt(upToA, /\bA\)/)[1], B, C, D, E };
+}
+
+function placesIn(item: string): string[] {
   return item.replace(PART, '').match(/\b[A-Z\d]{3,4}\b/g) ?? [];
 }
 
@@ -58,15 +55,15 @@ export function readIcao({ text: written, closed }: Piece, nextPlaces: readonly 
   if (!number) return null;
   const items = readItems(written);
   const locations = placesIn(items.A);
-  const validity = readValidity(items.B ?? '', items.C ?? '');
+  const validity = readValidity(items.B, items.C);
   if (!validity || locations.length === 0) return null;
 
-  const [body, limits] = readBody(items.E ?? '', bracket !== undefined, (rest) =>
+  const [body, limits] = readBody(items.E, bracket !== undefined, (rest) =>
     closed ? rest : withoutTitles(rest, locations, nextPlaces),
   );
   const cancels = kind === 'C';
   if (cancels ? !earlier : !body) return null;
-  const schedule = items.D?.trim();
+  const schedule = items.D.trim();
   return {
     ...validity,
     // A cancellation is over as soon as it is made.
@@ -75,7 +72,7 @@ export function readIcao({ text: written, closed }: Piece, nextPlaces: readonly 
     locations,
     text: compact([
       cancels && `Cancels ${earlier}`,
-      items.A?.match(PART)?.[0],
+      items.A.match(PART)?.[0],
       schedule && `Schedule: ${schedule}`,
       body,
       limits,

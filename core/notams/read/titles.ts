@@ -14,7 +14,7 @@ const NOTHING_LISTED = /^\W*(?:NIL|NO (?:\w+ )?NOTAMS?(?: FOUND| IN FORCE| FOR T
 const CODE_AND_NAME = /^\W*[A-Z]{4}(?: +- | +\(| ?\/)\D+$/;
 const LEADING_OR_BRACKETED_CODE = /^\W*([A-Z]{3,4})\b|\(([A-Z]{4})\b/g;
 const MIXED_CASE = /^\W*(?:[A-Z]+\W+)?[A-Z][a-z].*[^.]$/;
-const UNFINISHED = /(?:[,:]|\b(?:TO|AT|OF|OR|AND|FOR|FM|FROM|VIA|CTC|USE))$/i;
+const UNFINISHED = /(?:[,:]|\b(?:TO|AT|OF|OR|AND|FOR|FM|FROM|VIA|CTC))$/i;
 
 /**
  * A `rule` or a `placeTitle` is the bulletin's wherever it stands. A `place` or a `heading` could also be
