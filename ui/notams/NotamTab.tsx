@@ -39,7 +39,7 @@ export function NotamTab({ airport }: { airport: Airport }): ReactElement {
       <StateCard
         icon={ClipboardTextIcon}
         title={whyEmpty(listing)}
-        message={`NOTAMs may still be in force at ${icao}: this list is not a full briefing. Copy them from an official one to keep them here.`}
+        message={`NOTAMs may still be in force at ${icao}: this list is not a full briefing. Paste them from your official briefing to keep them here.`}
       >
         <Button kind="primary" label="Paste NOTAMs" onPress={openSheet} />
       </StateCard>

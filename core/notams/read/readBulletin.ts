@@ -19,7 +19,7 @@ export function readBulletin(text: string): Bulletin {
   const unreadable: string[] = [];
   // Backwards, since a title is known by the NOTAM under it.
   for (const piece of splitBulletin(text).reverse()) {
-    const notice = readFaa(piece.text) ?? readIcao(piece, notices.at(-1)?.locations ?? []);
+    const notice = readFaa(piece) ?? readIcao(piece, notices.at(-1)?.locations ?? []);
     if (notice) notices.push(notice);
     else
       unreadable.push(

@@ -48,7 +48,10 @@ function kindOf(
   const place = Array.from(
     rest.matchAll(LEADING_OR_BRACKETED_CODE),
     ([, first, inner]) => first ?? inner ?? '',
-  ).find((code) => nextPlaces.includes(code));
+  )
+    // A title says KPDX where the FAA's format says PDX.
+    .flatMap((code) => [code, code.replace(/^[KP]/, '')])
+    .find((code) => nextPlaces.includes(code));
   if (place && !/\d|\.$/.test(rest)) {
     if (!places.includes(place)) return titleShaped || DECORATED.test(line) ? 'placeTitle' : 'place';
     if (titleShaped && touchesNext) return 'heading';

@@ -21,6 +21,11 @@ it.each([
   expect(textBeforeNext(`TWY N CLSD${titles}`)).toBe('TWY N CLSD');
 });
 
+it('knows a title with an ICAO code over a NOTAM in FAA format', () => {
+  const text = `${icaoNotam({ text: 'ONE' })}\n\nKPDX - PORTLAND\n!PDX 03/001 PDX AD AP CLSD 2703011400-PERM`;
+  expect(readBulletin(text).notices[0]?.text).toBe('ONE');
+});
+
 it("leaves out an airport's title that is repeated over each of its NOTAMs", () => {
   const text = ['ONE', 'TWO'].map((text) => `EDDM - MUENCHEN\n${icaoNotam({ text })}`).join('\n\n');
   expect(readBulletin(text).notices[0]?.text).toBe('ONE');
