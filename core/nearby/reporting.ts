@@ -35,6 +35,18 @@ export function reportingAmong<Report extends AnyReport>(
   });
 }
 
+/** The distance of the nearest airport that the source has not answered for lately. `around` is nearest first. */
+export function firstUncheckedKm(
+  around: readonly NearbyAirport[],
+  latest: ReadonlyMap<string, Latest<unknown>>,
+  now: number,
+): number {
+  const unchecked = around.find(
+    ({ airport }) => freshnessOf(latest.get(airport.icao)?.askedAt ?? -Infinity, now) !== 'fresh',
+  );
+  return unchecked?.distanceKm ?? Infinity;
+}
+
 /** `reporting` is nearest first. */
 export function bestNearby<Report extends AnyReport>(
   reporting: readonly Reporting<Report>[],

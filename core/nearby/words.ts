@@ -22,9 +22,9 @@ export function whereabouts({ distanceKm, bearingDeg }: NearbyAirport, format: F
 /** "340 ft higher": the neighbour, as seen from the airport. */
 export function heightDifference(from: Elevated, neighbour: Elevated, format: Format): string {
   const rise = riseFt(from, neighbour);
-  if (rise === null) return 'height difference unknown';
+  if (rise === null) return 'Height difference unknown';
   const { value, text } = format.height(Math.abs(rise));
-  return value === '0' ? 'same height' : `${text} ${rise > 0 ? 'higher' : 'lower'}`;
+  return value === '0' ? 'Same height' : `${text} ${rise > 0 ? 'higher' : 'lower'}`;
 }
 
 /** Why a neighbour's report may mislead more than usual. Empty when there is no such reason. */
@@ -40,17 +40,19 @@ export function borrowingCaveats(
   ]);
   return compact([
     gaps.length > 0 && `${airport.icao} is ${gaps.join(' and ')}, so the weather here may be very different.`,
-    answeredWithinKm < distanceKm && 'Closer airports have not been checked yet.',
+    answeredWithinKm < distanceKm && 'A closer airport may have a report that has not loaded.',
   ]).join(' ');
 }
 
-/** What there is to land on. Null for an airfield unless its runway is wanted. */
+/** What there is to land on. Null where the name says it, and for an airfield whose runway is not wanted. */
 export function landingWords(
-  { type, longestRunwayFt }: Airport,
+  { type, name, longestRunwayFt }: Airport,
   withRunway: boolean,
   format: Format,
 ): string | null {
-  if (type === 'heliport' || type === 'seaplane') return AIRPORT_TYPE_NAMES[type];
+  if (type === 'heliport' || type === 'seaplane') {
+    return name.toLowerCase().includes(type) ? null : AIRPORT_TYPE_NAMES[type];
+  }
   if (!withRunway) return null;
   return `Longest runway ${longestRunwayFt === null ? 'unknown' : format.height(longestRunwayFt).text}`;
 }

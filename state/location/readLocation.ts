@@ -26,10 +26,12 @@ export const readRecentPosition = (): Promise<Position | null> =>
   positionOf(Location.getLastKnownPositionAsync({ maxAge: RECENT_MS }));
 
 export function readFreshPosition(): Promise<Position | null> {
-  const options: Location.LocationOptions = {
+  const options: Location.LocationOptions & PositionOptions = {
     // Below High, Android leaves GPS off, and finds nothing at a field without a network.
     accuracy: Platform.OS === 'android' ? Location.Accuracy.High : Location.Accuracy.Balanced,
     mayShowUserSettingsDialog: false,
+    // For browsers, which would else repeat their first fix for good.
+    maximumAge: 0,
   };
   return positionOf(withTimeout(() => Location.getCurrentPositionAsync(options), FIX_LIMIT_MS));
 }

@@ -4,7 +4,13 @@ import { useMemo } from 'react';
 import type { Airport, NearbyAirport } from '../../core/airports/types';
 import type { Position } from '../../core/geo/greatCircle';
 import { airportsOfArea, cellOf, inRangeOf } from '../../core/nearby/area';
-import { type AnyReport, bestNearby, type Reporting, reportingAmong } from '../../core/nearby/reporting';
+import {
+  type AnyReport,
+  bestNearby,
+  firstUncheckedKm,
+  type Reporting,
+  reportingAmong,
+} from '../../core/nearby/reporting';
 import type { MetarReport, TafReport } from '../../core/reports/types';
 import { useRuntime } from '../runtime';
 import { useNow } from '../useNow';
@@ -22,14 +28,18 @@ export interface NearestReporting<Report> {
   around: NearbyAirport[] | null;
   /** Those of them with a current report. */
   reporting: Reporting<Report>[];
-  /** The source has answered for every airport nearer than this. */
+  /** More reports may yet come in. */
+  pending: boolean;
+  /** The source has lately answered for every airport nearer than this. */
   answeredWithinKm: number;
+  retry(): unknown;
 }
 
 interface Area {
   airports: readonly Airport[];
   loaded: boolean;
   failed: boolean;
+  reread(): unknown;
 }
 
 const NOT_READ: Airport[] = [];
@@ -37,17 +47,22 @@ const NOT_READ: Airport[] = [];
 function useArea(centre: Position): Area {
   const { airports } = useRuntime();
   const cell = cellOf(centre);
-  const { data, isSuccess, isPlaceholderData, isError } = useQuery({
+  const { data, isSuccess, isPlaceholderData, isError, refetch } = useQuery({
     queryKey: ['nearby', 'area', cell],
     queryFn: () => airportsOfArea(airports, cell),
     placeholderData: keepPreviousData,
   });
-  return { airports: data ?? NOT_READ, loaded: isSuccess && !isPlaceholderData, failed: isError };
+  return {
+    airports: data ?? NOT_READ,
+    loaded: isSuccess && !isPlaceholderData,
+    failed: isError,
+    reread: () => refetch(),
+  };
 }
 
 function useNearest<Report extends AnyReport>(
   { lat, lon, icao }: Centre,
-  { airports, loaded, failed }: Area,
+  { airports, loaded, failed, reread }: Area,
   { latest, feed }: LatestReports<Report>,
 ): NearestReporting<Report> {
   const now = useNow();
@@ -57,14 +72,13 @@ function useNearest<Report extends AnyReport>(
   );
   const reporting = useMemo(() => reportingAmong(around, latest, now), [around, latest, now]);
   const nearest = bestNearby(reporting, now);
-  const unanswered = around.find(({ airport }) => !latest.has(airport.icao));
-  const answeredWithinKm = loaded ? (unanswered?.distanceKm ?? Infinity) : 0;
+  const pending = !loaded || feed.refreshing || around.some(({ airport }) => !latest.has(airport.icao));
 
   function status(): NearestReporting<Report>['status'] {
     if (nearest) return 'found';
     if (loaded && around.length === 0) return 'none';
     if (failed || feed.failure) return 'failed';
-    return answeredWithinKm === Infinity && !feed.refreshing ? 'none' : 'loading';
+    return pending ? 'loading' : 'none';
   }
 
   return {
@@ -72,7 +86,9 @@ function useNearest<Report extends AnyReport>(
     nearest,
     around: airports === NOT_READ ? null : around,
     reporting,
-    answeredWithinKm,
+    pending,
+    answeredWithinKm: firstUncheckedKm(around, latest, now),
+    retry: failed ? reread : feed.refreshNow,
   };
 }
 

@@ -25,8 +25,10 @@ test('Info shows the facts, frequencies and runways offline, and leads to Nearby
 
   await page.getByRole('button', { name: 'Nearby' }).tap();
   await expect(page).toHaveURL(/\/nearby\?.*from=EGLL/);
+  await expect(page.getByTestId('nearest-weather')).toContainText('Weather at EGLL');
   await page.getByTestId('airport-EGWU').tap();
   await openTab(page, 'Info');
+  await context.setOffline(false);
   await page.getByRole('button', { name: 'Show on map' }).tap();
   await expect(page).toHaveURL(/\/map\?.*lat=51\.55.*lon=-0\.41.*zoom=10.*airport=EGWU/);
 });

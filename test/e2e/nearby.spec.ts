@@ -134,6 +134,10 @@ test.describe('with permission', () => {
     await expect(rows(page).nth(0)).toContainText(/086°.*NFNM.*14 km/);
     await expect(rows(page).nth(1)).toContainText(/355°.*NFFR.*19 km/);
     expect(await arrowDirection(rows(page).nth(0))).toBeCloseTo(86, -1);
+
+    await context.setGeolocation(MANHATTAN);
+    await button(page, 'Refresh').tap();
+    await expect(page.getByTestId('airport-KLGA')).toBeVisible();
   });
 });
 
@@ -149,7 +153,7 @@ test("an airport without a METAR shows its neighbour's, and takes no colour from
   noaa.fault = null;
   await button(page, 'Try again').tap();
   await expect(page.getByTestId('neighbour-weather')).toContainText(
-    /EGLL.*1\d km south \(16\d° true\) · 1\d\d ft lower.*IFR.*at EGLL.*another airport’s weather/,
+    /EGLL.*1\d km south \(16\d° true\).*1\d\d ft lower.*IFR.*at EGLL.*another airport’s weather/,
   );
   await expect(page.getByTestId('detail-category')).toHaveText('No report');
   await page.getByTestId('neighbour').tap();

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Airport } from '../../core/airports/types';
 import type { Position } from '../../core/geo/greatCircle';
-import { isHeliport } from '../../core/nearby/listing';
 import { useNearby } from '../../state/nearby/useNearby';
 import { useNearbyFilter } from '../../state/nearby/useNearbyFilter';
 import { useFormat } from '../../state/user/useSettings';
@@ -29,7 +28,7 @@ interface NearbyResultsProps {
 export function NearbyResults({ choice, centre, onRefresh }: NearbyResultsProps): ReactElement {
   const format = useFormat();
   const [filter, changeFilter] = useNearbyFilter();
-  const { rows, readFailed, weather, retry } = useNearby(centre, filter);
+  const { rows, readFailed, weather, lead, retry } = useNearby(centre, filter);
   const refresh = useManualRefresh({
     ...weather.feed,
     refreshNow() {
@@ -44,8 +43,8 @@ export function NearbyResults({ choice, centre, onRefresh }: NearbyResultsProps)
       {readFailed && <ReadFailedCard what="the airport list" onRetry={retry} />}
       {rows && (
         <>
-          <NearestWeather weather={weather} from={from} />
-          <NearbyFilters filter={filter} onChange={changeFilter} hasHeliports={rows.some(isHeliport)} />
+          <NearestWeather weather={weather} lead={lead} from={from} />
+          <NearbyFilters filter={filter} onChange={changeFilter} />
           {rows.length === 0 ? (
             <NothingListed filter={filter} onChange={changeFilter} weather={weather} />
           ) : (

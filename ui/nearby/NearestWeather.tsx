@@ -1,49 +1,64 @@
 // The nearest real weather in plain words, for someone who is not a pilot, with its source and age.
 import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { Airport } from '../../core/airports/types';
 import { RANGE_KM } from '../../core/nearby/area';
 import { borrowingCaveats } from '../../core/nearby/words';
 import { inPlainWords } from '../../core/reports/plainWords';
-import type { NearestMetar } from '../../state/nearby/useNearestReporting';
+import type { Nearby } from '../../state/nearby/useNearby';
 import { useFormat } from '../../state/user/useSettings';
+import { space, useColors } from '../../theme';
+import { BadgeLine } from '../airports/BadgeLine';
 import { Card } from '../Card';
 import { Notice } from '../Notice';
-import { LoadingCard } from '../StateCard';
 import { Text } from '../Text';
 import { Hazards } from '../weather/Hazards';
 import { ObservedLine } from '../weather/ObservedLine';
 import { NeighbourLabel } from './NeighbourLabel';
 
-interface NearestWeatherProps {
-  weather: NearestMetar;
-  from?: Airport;
-}
+/** In points. The card waits at its usual height, so that the list hardly moves when the weather arrives. */
+const USUAL_HEIGHT = { own: 136, borrowed: 204 };
 
-/** Stands in while there is no report to show. A failure is for the screen's notice to tell. */
-export function NoNearestWeather({ weather: { status } }: NearestWeatherProps): ReactElement | null {
+export function NoWeatherInRange(): ReactElement {
   const range = useFormat().distance(RANGE_KM).text;
-  if (status === 'loading') return <LoadingCard label="Finding the nearest weather" />;
-  if (status !== 'none') return null;
-  return <Notice tone="accent" icon={CloudSlashIcon} title={`No weather reports from the ${range} around`} />;
+  return <Notice tone="accent" icon={CloudSlashIcon} title={`No current weather within ${range}`} />;
 }
 
-export function NearestWeather({ weather, from }: NearestWeatherProps): ReactElement {
+export function NearestWeather({
+  weather,
+  lead,
+  from,
+}: Pick<Nearby, 'weather' | 'lead'> & { from?: Airport }): ReactElement | null {
   const format = useFormat();
-  const { nearest, answeredWithinKm } = weather;
-  if (!nearest) return <NoNearestWeather weather={weather} />;
-  const caveats = borrowingCaveats(nearest, answeredWithinKm, from);
+  const { accent } = useColors();
+  if (!lead) {
+    // The screen's notice tells of a failure, and its empty list of there being no airports.
+    if (weather.status === 'failed' || weather.around?.length === 0) return null;
+    if (weather.status === 'none') return <NoWeatherInRange />;
+    return (
+      <Card style={[styles.waiting, { minHeight: from ? USUAL_HEIGHT.own : USUAL_HEIGHT.borrowed }]}>
+        <ActivityIndicator aria-hidden color={accent} />
+        <Text variant="secondary">Finding the nearest weather</Text>
+      </Card>
+    );
+  }
+  const { report, airport } = lead;
+  const own = airport.icao === from?.icao;
+  const caveats = borrowingCaveats(lead, weather.answeredWithinKm, from);
   return (
-    <Card testID="nearest-weather">
-      <Text variant="section" role="heading" aria-level={2}>
-        {from ? 'Nearest other weather' : 'Nearest weather'}
-      </Text>
+    <Card testID="nearest-weather" style={styles.card}>
+      <BadgeLine verdict={own ? weather.verdictOf(airport.icao) : undefined}>
+        <Text variant="section" role="heading" aria-level={2}>
+          {own ? `Weather at ${airport.icao}` : 'Nearest weather'}
+        </Text>
+      </BadgeLine>
       <Text variant="headline">
-        {inPlainWords(nearest.report, format) || 'No sky, temperature or wind reported.'}
+        {inPlainWords(report, format) || 'No sky, temperature or wind reported.'}
       </Text>
-      <Hazards conditions={nearest.report} />
-      <ObservedLine report={nearest.report} />
-      <NeighbourLabel neighbour={nearest} from={from} />
+      <Hazards conditions={report} />
+      <ObservedLine report={report} />
+      {!own && <NeighbourLabel neighbour={lead} from={from} />}
       {caveats !== '' && (
         <Text variant="small" tone="caution">
           {caveats}
@@ -52,3 +67,8 @@ export function NearestWeather({ weather, from }: NearestWeatherProps): ReactEle
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm },
+  waiting: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,5 +1,4 @@
 // Says whose report is on show: the airport's code and name, where it lies, and how much higher. Tapping opens it.
-import { compact } from 'es-toolkit';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -23,13 +22,13 @@ export function NeighbourLabel({ neighbour, from }: NeighbourLabelProps): ReactE
   const styles = useStyles();
   const format = useFormat();
   const { airport, bearingDeg } = neighbour;
-  const facts = compact([whereabouts(neighbour, format), from && heightDifference(from, airport, format)]);
   return (
     <Touchable testID="neighbour" onPress={() => openAirport(airport.icao)} style={styles.label}>
       <BearingArrow bearingDeg={bearingDeg} />
       <View style={styles.words}>
         <Text variant="control">{`${airport.icao} · ${airport.name}`}</Text>
-        <Text variant="small">{facts.join(' · ')}</Text>
+        <Text variant="small">{whereabouts(neighbour, format)}</Text>
+        {from && <Text variant="small">{heightDifference(from, airport, format)}</Text>}
       </View>
       <Icon glyph={CaretRightIcon} size={14} weight="bold" />
     </Touchable>

@@ -15,12 +15,13 @@ import { Card, Divider } from '../Card';
 import { Notice } from '../Notice';
 import { Reading } from '../Reading';
 import { Section } from '../Section';
+import { LoadingCard } from '../StateCard';
 import { TagRow } from '../Tag';
 import { Text } from '../Text';
 import { CategoryBadge } from '../weather/CategoryBadge';
 import { Hazards } from '../weather/Hazards';
 import { ObservedLine } from '../weather/ObservedLine';
-import { NoNearestWeather } from './NearestWeather';
+import { NoWeatherInRange } from './NearestWeather';
 import { NeighbourLabel } from './NeighbourLabel';
 
 interface BorrowedProps {
@@ -43,21 +44,27 @@ function Borrowed({ airport, neighbour, weather }: BorrowedProps): ReactElement 
           <CategoryBadge verdict={weather.verdictOf(icao)} />
           <Text variant="strong">{`at ${icao}`}</Text>
         </TagRow>
+        {caveats !== '' && (
+          <Text variant="control" tone="caution">
+            {caveats}
+          </Text>
+        )}
         <ObservedLine report={report} />
         <Hazards conditions={report} />
         <View style={styles.readings}>
-          <Reading label="Ceiling" quantity={format.ceiling(report)} />
+          <Reading style={styles.reading} label="Ceiling" quantity={format.ceiling(report)} />
           <Reading
+            style={styles.reading}
             label="Visibility"
             quantity={format.visibility(report.visibilitySm, report.visibilityBound)}
           />
-          <Reading label="Wind" quantity={format.wind(report)} />
-          <Reading label="Altimeter" quantity={format.pressure(report.altimeterHpa)} />
+          <Reading style={styles.reading} label="Wind" quantity={format.wind(report)} />
+          <Reading style={styles.reading} label="Altimeter" quantity={format.pressure(report.altimeterHpa)} />
         </View>
         {sentence !== '' && <Text>{sentence}</Text>}
         <Divider />
-        <Text variant="small" tone={caveats ? 'caution' : 'muted'}>
-          {`This is another airport’s weather, and cloud heights are above ${icao}. ${caveats}`.trim()}
+        <Text variant="small">
+          {`This is another airport’s weather, and cloud heights are above ${icao}.`}
         </Text>
       </Card>
     </Section>
@@ -66,23 +73,22 @@ function Borrowed({ airport, neighbour, weather }: BorrowedProps): ReactElement 
 
 export function NeighbourWeather({ airport }: { airport: Airport }): ReactElement {
   const weather = useNearestMetar(airport);
-  const { nearest, status, feed } = weather;
+  const { nearest, status, feed, retry } = weather;
   return (
     <>
       {(status === 'failed' || feed.failure !== null) && (
         <Notice icon={WarningCircleIcon} title="Could not update the weather nearby">
-          <Button kind="link" label={feed.refreshing ? 'Trying…' : 'Try again'} onPress={feed.refreshNow} />
+          <Button kind="link" label={feed.refreshing ? 'Trying…' : 'Try again'} onPress={retry} />
         </Notice>
       )}
-      {nearest ? (
-        <Borrowed airport={airport} neighbour={nearest} weather={weather} />
-      ) : (
-        <NoNearestWeather weather={weather} />
-      )}
+      {status === 'loading' && <LoadingCard label="Finding the nearest report" />}
+      {status === 'none' && <NoWeatherInRange />}
+      {nearest && <Borrowed airport={airport} neighbour={nearest} weather={weather} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  readings: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.md },
+  readings: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm },
+  reading: { minWidth: '50%', paddingRight: space.sm },
 });

@@ -18,14 +18,14 @@ interface NothingListedProps {
 
 export function NothingListed({ filter, onChange, weather }: NothingListedProps): ReactElement | null {
   const format = useFormat();
-  const { around, answeredWithinKm, feed } = weather;
+  const { around, pending, feed } = weather;
   if (!around) return null;
   const [closest] = around;
   const reset = closest && (
     <Button kind="primary" label="Show all airports" onPress={() => onChange(DEFAULT_FILTER)} />
   );
 
-  if (filter.withWeather && closest && (feed.failure || answeredWithinKm <= filter.radiusKm)) {
+  if (filter.withWeather && closest && (feed.failure || pending)) {
     if (!feed.failure) return <LoadingCard label="Finding the airports that report" />;
     return (
       <StateCard

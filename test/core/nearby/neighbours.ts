@@ -6,7 +6,14 @@ export const neighbour = (
   airport: Partial<Airport> = {},
   bearingDeg = 0,
 ): NearbyAirport => ({
-  airport: { icao: 'XAAA', type: 'small', elevationFt: 500, longestRunwayFt: null, ...airport } as Airport,
+  airport: {
+    icao: 'XAAA',
+    name: 'Meadow',
+    type: 'small',
+    elevationFt: 500,
+    longestRunwayFt: null,
+    ...airport,
+  } as Airport,
   distanceKm,
   bearingDeg,
 });

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { type AnyReport, bestNearby, reportingAmong } from '../../../core/nearby/reporting';
+import { type AnyReport, bestNearby, firstUncheckedKm, reportingAmong } from '../../../core/nearby/reporting';
 import { decodeMetar } from '../../../core/reports/decode/decodeMetar';
 import { decodeTaf } from '../../../core/reports/decode/decodeTaf';
 import { contextAt, march } from '../reports/builders';
@@ -47,6 +47,15 @@ describe('the nearest METAR', () => {
   test('tells of the sky or the visibility when one about as near does', () => {
     expect(chosenKm({ 10: metar('101150Z AUTO 24008KT 12/06 Q1015'), 25: fresh })).toBe(25);
   });
+});
+
+test("yesterday's answer does not vouch that an airport has no report today", () => {
+  const around = [5, 20, 90].map((km) => neighbour(km, { icao: `${km}` }));
+  const asked = (...times: number[]) =>
+    new Map(times.map((askedAt, index) => [around[index]!.airport.icao, { report: null, askedAt }]));
+  expect(firstUncheckedKm(around, asked(NOW, march(9, 12), NOW), NOW)).toBe(20);
+  expect(firstUncheckedKm(around, asked(NOW, NOW), NOW)).toBe(90);
+  expect(firstUncheckedKm(around, asked(NOW, NOW, NOW), NOW)).toBe(Infinity);
 });
 
 describe('the nearest TAF', () => {

@@ -15,15 +15,15 @@ test("says where a neighbour lies, in the user's unit", () => {
 test.each([
   [100, 1440, '1,340 ft higher'],
   [0, -11, '11 ft lower'],
-  [83, 83, 'same height'],
-  [null, 0, 'height difference unknown'],
-  [0, null, 'height difference unknown'],
+  [83, 83, 'Same height'],
+  [null, 0, 'Height difference unknown'],
+  [0, null, 'Height difference unknown'],
 ])('from %s ft, a neighbour at %s ft is "%s"', (from, to, words) => {
   expect(heightDifference({ elevationFt: from }, { elevationFt: to }, format)).toBe(words);
 });
 
 test('a difference that rounds to nothing is the same height', () => {
-  expect(heightDifference({ elevationFt: 1 }, { elevationFt: 2 }, other)).toBe('same height');
+  expect(heightDifference({ elevationFt: 1 }, { elevationFt: 2 }, other)).toBe('Same height');
 });
 
 test('warns of a neighbour that is far away or at another height', () => {
@@ -33,7 +33,7 @@ test('warns of a neighbour that is far away or at another height', () => {
 });
 
 test('a stored report is not passed off as the nearest before closer airports have answered', () => {
-  expect(borrowingCaveats(neighbour(30), 8)).toBe('Closer airports have not been checked yet.');
+  expect(borrowingCaveats(neighbour(30), 8)).toBe('A closer airport may have a report that has not loaded.');
 });
 
 test('names the longest runway, or what there is instead', () => {
@@ -43,5 +43,6 @@ test('names the longest runway, or what there is instead', () => {
   expect(words({})).toBe('Longest runway unknown');
   expect(words({ longestRunwayFt: 10_000 }, false)).toBeNull();
   expect(words({ type: 'heliport' }, false)).toBe('Heliport');
+  expect(words({ type: 'heliport', name: 'Pier 6 Heliport' })).toBeNull();
   expect(words({ type: 'seaplane' })).toBe('Seaplane base');
 });
