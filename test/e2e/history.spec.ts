@@ -1,8 +1,9 @@
-import { HOUR_MS } from '../../core/time/durations';
+import { MINUTE_MS } from '../../core/time/durations';
 import { expect, test } from './support/test';
 
 test('Acceptance check 12: History pruning', async ({ page, noaa }) => {
-  const now = Date.now();
+  const now = Date.UTC(2027, 2, 15, 12, 30);
+  const earlier = now - 130 * MINUTE_MS;
   const reports = page.getByTestId('past-report');
   async function startAt(time: number) {
     noaa.now = () => time;
@@ -11,9 +12,9 @@ test('Acceptance check 12: History pruning', async ({ page, noaa }) => {
     await page.goto(`/airport/EGLL/history?noaa=${noaa.url}`);
   }
 
-  // The app stores the older report while it is 47 hours old, and stays open to store the newer.
+  // The app stores the older report while it is under 48 hours old, and stays open to store the newer.
   noaa.addMetar('EGLL', '24010KT 9999 OVC050 12/08 Q1015', { minutesAgo: 50 * 60 });
-  await startAt(now - 3 * HOUR_MS);
+  await startAt(earlier);
   await expect(reports).toHaveText([/OVC050/]);
   noaa.now = () => now;
   noaa.addMetar('EGLL', '24010KT 9999 OVC001 12/08 Q1015', { minutesAgo: 60 });
@@ -23,17 +24,18 @@ test('Acceptance check 12: History pruning', async ({ page, noaa }) => {
 
   // With the clock set back, whatever is stored is listed: both reports, until a restart has pruned one.
   noaa.fault = 'drop';
-  await startAt(now - 3 * HOUR_MS);
-  await expect(reports.last()).toContainText('OVC050');
+  await startAt(earlier);
+  await expect(reports).toHaveText([/OVC001/, /OVC050/]);
 
+  // Pruning shows nothing on screen, so a restart may cut it short.
   await expect(async () => {
     await startAt(now);
     await expect(reports).toHaveText([/OVC001/]);
     await page.clock.runFor('00:10');
 
-    await startAt(now - 3 * HOUR_MS);
-    await expect(page.getByText(/^Offline – data from/)).toBeVisible();
-    expect(await page.getByText(/OVC050/).count()).toBe(0);
+    await startAt(earlier);
+    await expect(page.getByRole('heading', { name: '1 report' })).toBeVisible();
+    await expect(reports).toHaveText([/OVC001/]);
   }).toPass();
 });
 
