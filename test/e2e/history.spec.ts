@@ -13,6 +13,7 @@ test('Acceptance check 12: History pruning', async ({ page, noaa }) => {
   }
 
   // The app stores the older report while it is under 48 hours old, and stays open to store the newer.
+  noaa.now = () => now;
   noaa.addMetar('EGLL', '24010KT 9999 OVC050 12/08 Q1015', { minutesAgo: 50 * 60 });
   await startAt(earlier);
   await expect(reports).toHaveText([/OVC050/]);
@@ -34,7 +35,7 @@ test('Acceptance check 12: History pruning', async ({ page, noaa }) => {
     await page.clock.runFor('00:10');
 
     await startAt(earlier);
-    await expect(page.getByRole('heading', { name: '1 report' })).toBeVisible();
+    expect(await page.getByRole('heading', { name: /^\d+ report/ }).textContent()).toBe('1 report');
     await expect(reports).toHaveText([/OVC001/]);
   }).toPass();
 });
