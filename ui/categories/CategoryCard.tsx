@@ -37,6 +37,7 @@ interface CategoryCardProps {
 
 export function CategoryCard({ category, form, reveal }: CategoryCardProps): ReactElement {
   const { color } = form.rules[category];
+  const colorName = upperFirst(findKey(SWATCHES, (swatch) => swatch === color) ?? '');
   const band = describeBand(category, form.rules, useFormat());
   const faults = form.faults.filter((fault) => fault.category === category);
   return (
@@ -49,7 +50,7 @@ export function CategoryCard({ category, form, reveal }: CategoryCardProps): Rea
               {NAMES[category]}
             </Text>
             <Text variant="small">
-              {`${upperFirst(findKey(SWATCHES, (swatch) => swatch === color) ?? '')} when ${category === 'VFR' ? 'both limits are' : 'either limit is'} met`}
+              {`${category === 'VFR' ? 'Needs both limits' : 'Either limit is enough'} · ${colorName}`}
             </Text>
           </View>
         </View>

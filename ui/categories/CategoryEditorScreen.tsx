@@ -33,14 +33,14 @@ export function CategoryEditorScreen(): ReactElement {
   const pinned = bodyHeight - previewHeight >= MIN_FORM_HEIGHT_PT * fontScale;
   const preview = (
     <PreviewCard
-      rules={form.rules}
+      form={form}
       favourites={favourites}
       onLayout={({ nativeEvent }) => setPreviewHeight(nativeEvent.layout.height)}
     />
   );
 
   return (
-    <Page back title="Flight categories" subtitle="Your minimums of ceiling and visibility">
+    <Page back title="Flight categories" subtitle="Set what they mean for you">
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={keyboardOffset} style={styles.fill}>
         <View style={styles.fill} onLayout={({ nativeEvent }) => setBodyHeight(nativeEvent.layout.height)}>
           {pinned && <View style={[styles.pinned, { paddingHorizontal }]}>{preview}</View>}

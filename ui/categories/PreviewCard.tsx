@@ -1,9 +1,9 @@
 // What the form would do if it were saved: the chart, and the favourites that would change category.
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, type ViewProps } from 'react-native';
-import type { CategoryRules } from '../../core/category/rules';
 import { verdictName } from '../../core/category/verdict';
 import type { FavouriteEffects } from '../../state/categories/useFavouriteEffects';
+import type { RulesForm } from '../../state/categories/useRulesForm';
 import { space } from '../../theme';
 import { Card } from '../Card';
 import { Tag } from '../Tag';
@@ -11,18 +11,18 @@ import { Text } from '../Text';
 import { ZoneChart } from './ZoneChart';
 
 interface PreviewCardProps extends Pick<ViewProps, 'onLayout'> {
-  rules: CategoryRules;
+  form: RulesForm;
   favourites: FavouriteEffects;
 }
 
 function summary({ effects, favouriteCount, feed }: FavouriteEffects, changeCount: number): string {
   if (changeCount > 0) return `${changeCount} would change`;
-  if (effects.length > 0) return 'No favourite would change category.';
+  if (effects.length > 0) return 'No favourite would change.';
   if (favouriteCount === 0) return 'Star airports to see them on this chart.';
   return feed.refreshing ? 'Loading your favourites’ weather…' : 'No current weather for your favourites.';
 }
 
-export function PreviewCard({ rules, favourites, onLayout }: PreviewCardProps): ReactElement {
+export function PreviewCard({ form, favourites, onLayout }: PreviewCardProps): ReactElement {
   const changes = favourites.effects.filter(({ changed }) => changed);
   const words = (
     <Text variant="small" style={styles.summary}>
@@ -31,7 +31,7 @@ export function PreviewCard({ rules, favourites, onLayout }: PreviewCardProps): 
   );
   return (
     <Card testID="rules-preview" onLayout={onLayout} style={styles.card}>
-      <ZoneChart rules={rules} effects={favourites.effects} />
+      <ZoneChart rules={form.rules} units={form.units} effects={favourites.effects} />
       {changes.length === 0 ? (
         words
       ) : (

@@ -7,6 +7,9 @@ import { Button } from '../Button';
 import { Text } from '../Text';
 import { usePageMargins, useTabBarEdges } from '../usePageMargins';
 
+/** The least width of the status and of Save. With large text the status takes a line of its own. */
+const SLOT_PT = 96;
+
 function status({ faults: [fault], lastFill, unsaved }: RulesForm): string {
   if (fault) return `Check the ${fault.category} row`;
   return lastFill?.message ?? (unsaved ? 'Not saved yet' : 'No changes');
@@ -34,13 +37,15 @@ export function SaveBar({ form, onSave }: { form: RulesForm; onSave(): void }): 
 const useStyles = themedStyles((colors) => ({
   bar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.sm,
+    justifyContent: 'flex-end',
+    columnGap: space.sm,
     paddingTop: space.sm,
     borderTopWidth: 1,
     borderTopColor: colors.divider,
     backgroundColor: colors.card,
   },
-  status: { flex: 1, paddingLeft: space.xs },
-  save: { minWidth: 96 },
+  status: { flexGrow: 1, flexBasis: SLOT_PT, paddingLeft: space.xs },
+  save: { minWidth: SLOT_PT },
 }));

@@ -37,7 +37,7 @@ const LANE_PT = 22;
 /** The scale grows in steps, so that zones move against a steady axis while a limit is typed. */
 const CEILING_SCALES_FT = [6000, 12_000];
 const TICK_SPACING_PT: Record<Measure, number> = { ceiling: 11, visibility: 32 };
-const LETTER: Size = { width: 7.5, height: 12 };
+const LETTER: Size = { width: 8.5, height: 12 };
 
 export const labelSize = (text: string): Size => ({ ...LETTER, width: text.length * LETTER.width });
 
@@ -94,6 +94,8 @@ export function ticksOf(rules: CategoryRules, measure: Measure, size: Size): Tic
   const ticks: Tick[] = [];
   for (const value of [...limits, Infinity]) {
     const at = scale(value);
+    // The axis's name stands there.
+    if (measure === 'visibility' && at < TICK_SPACING_PT.visibility) continue;
     if (ticks.every((tick) => Math.abs(tick.at - at) >= TICK_SPACING_PT[measure])) ticks.push({ value, at });
   }
   return ticks;
