@@ -1,4 +1,6 @@
 import type { Page } from '@playwright/test';
+import { formatRgb } from 'culori';
+import { SWATCHES } from '../../core/category/swatches';
 import { addFavourites, expect, openTab, test } from './support/test';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
@@ -120,15 +122,43 @@ test('a focused field stays in sight as a keyboard takes room, and so does the p
   await expect(field).toBeFocused();
 });
 
-test('the preview names what would change, and saving offline redraws it with no request', async ({
+test('the preview names what would change, and saving offline redraws it everywhere with no request', async ({
   page,
   context,
   noaa,
 }) => {
-  noaa.addMetar('KSFO', '28012KT 10SM BKN008 20/14 A3001');
-  await page.goto(`/?noaa=${noaa.url}`);
+  for (const icao of ['KSFO', 'KHWD']) noaa.addMetar(icao, '28012KT 10SM BKN012 20/14 A3001');
+  await page.goto(`/map?lat=37.6&lon=-122.3&zoom=9&noaa=${noaa.url}`);
+  const marker = page.getByTestId('marker-KSFO');
+  await expect(marker).toHaveAttribute('aria-label', /\bMVFR/);
   await addFavourites(page, ['KSFO']);
-  await openEditor(page);
-  await page.getByTestId('ceiling-IFR').fill('700');
-  await expect(page.getByText('KSFO: IFR → MVFR')).toBeInViewport();
+  await openTab(page, 'Map');
+  await page.getByTestId('map-route').tap();
+  await page.getByTestId('route-field').fill('KSFO KOAK');
+  await button(page, 'Show the route').tap();
+  await page.getByTestId('map-filter').tap();
+  await page.getByTestId('only-ifr').tap();
+  await button(page, 'Done').tap();
+
+  await page.getByTestId('map-legend').tap();
+  await button(page, 'Edit categories').tap();
+  await page.getByRole('radio', { name: 'European' }).tap();
+  await swatch(page, 'IFR', 'Orange').tap();
+  await expect(page.getByText('KSFO: MVFR → IFR')).toBeInViewport();
+  await expect(page.getByTestId('marker-KHWD')).toHaveCount(0);
+
+  await context.setOffline(true);
+  const requests: string[] = [];
+  page.on('request', (request) => request.url().startsWith(noaa.url) && requests.push(request.url()));
+  await save(page);
+
+  await expect(marker).toHaveAttribute('aria-label', /\bIFR/);
+  await expect(page.getByTestId('marker-KHWD')).toHaveCount(1);
+  await expect(page.getByTestId('route-headline').getByRole('img', { name: /^IFR/ })).toHaveCSS(
+    'background-color',
+    formatRgb(SWATCHES.orange),
+  );
+  await page.getByTestId('map-legend').tap();
+  await expect(page.getByText(/500 ft to under 1,500 ft/)).toBeVisible();
+  expect(requests).toEqual([]);
 });
