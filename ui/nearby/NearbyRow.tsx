@@ -1,5 +1,6 @@
 // An airport in Nearby: which way and how far, what there is to land on, and its category.
-import type { ReactElement } from 'react';
+import { isEqual } from 'es-toolkit';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { NearbyAirport } from '../../core/airports/types';
 import type { Verdict } from '../../core/category/verdict';
@@ -19,7 +20,13 @@ interface NearbyRowProps {
   format: Format;
 }
 
-export function NearbyRow({ nearby, verdict, withRunway, format }: NearbyRowProps): ReactElement {
+// Compared by value: each step of a refresh makes new verdicts, and few of them differ.
+export const NearbyRow = memo(function NearbyRow({
+  nearby,
+  verdict,
+  withRunway,
+  format,
+}: NearbyRowProps): ReactElement {
   const { airport, distanceKm, bearingDeg } = nearby;
   const landing = landingWords(airport, withRunway, format);
   return (
@@ -48,7 +55,7 @@ export function NearbyRow({ nearby, verdict, withRunway, format }: NearbyRowProp
       {landing !== null && <Text variant="small">{landing}</Text>}
     </AirportRow>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   bearing: { alignItems: 'center' },
