@@ -12,7 +12,9 @@ export const WORLD_CAMERA: Camera = { lat: 30, lon: 0, zoom: 2 };
 const MAX_FITTED_ZOOM = 9;
 const MARGIN_POINTS = 36;
 /** However much is covered, there is this much to fit things into. */
-const LEAST_ROOM_POINTS = 80;
+const LEAST_ROOM_POINTS = 60;
+const SLACK_POINTS = 8;
+const SLACK_ZOOM = 0.1;
 
 /** The map's size, and how much of it is covered, in points. */
 export interface Frame extends Pick<Viewport, 'width' | 'height'> {
@@ -33,6 +35,15 @@ export function cameraFitting(path: readonly Position[], { width, height, top, b
   const y = (north + south + (bottom - top) / worldPoints(zoom)) / 2;
   return { lat: latAt(clamp(y, 0, 1)), lon: wrapLongitude(lonAt((west + east) / 2)), zoom };
 }
+
+/** A map comes to rest a hair off the camera that it was sent to. */
+export function isSameView(one: Camera, other: Camera): boolean {
+  const near = areaOf({ ...one, width: SLACK_POINTS, height: SLACK_POINTS });
+  return Math.abs(one.zoom - other.zoom) < SLACK_ZOOM && within(near, [project(other)]).length > 0;
+}
+
+export const hasRoom = ({ height, top, bottom }: Frame): boolean =>
+  height - top - bottom >= LEAST_ROOM_POINTS;
 
 /** The least move up or down that uncovers a position. Null when it needs none, or the user has panned it away. */
 export function cameraUncovering(

@@ -1,5 +1,7 @@
 // Chooses the airports to draw: filter, rank, thin, then add those that are always drawn.
-import { partition, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
+import type { AirportType } from '../airports/types';
+import { SEVERITY } from '../category/rules';
 import { areaOf, widened, within } from './area';
 import { filtersTypes, filtersWeather, type MapFilter, matchesWeather } from './filter';
 import { gravityOf, type MapWeather } from './outlook';
@@ -38,20 +40,34 @@ export function matching(sites: readonly MapSite[], { filter, weather }: View): 
     : ofTypes;
 }
 
-/** Equal weather keeps its order. There are few degrees of it, so buckets beat a sort. */
-export function worstFirst(sites: readonly MapSite[], weather: MapWeather): MapSite[] {
-  const byGravity: MapSite[][] = [];
-  sites.forEach((site) => (byGravity[gravityOf(weather.outlookOf(site.icao))] ??= []).push(site));
-  return byGravity.reduce((better, worse) => worse.concat(better), []);
+/** Highest first, and equals keep their order. Scores are small whole numbers, so buckets beat a sort. */
+function byScore(sites: readonly MapSite[], scoreOf: (site: MapSite) => number): MapSite[] {
+  const buckets: MapSite[][] = [];
+  sites.forEach((site) => (buckets[scoreOf(site)] ??= []).push(site));
+  return buckets.reduce((lower, higher) => higher.concat(lower), []);
 }
 
-/** An answer that bears out the guess changes no airport's place. */
+export function worstFirst(sites: readonly MapSite[], weather: MapWeather): MapSite[] {
+  return byScore(sites, ({ icao }) => gravityOf(weather.outlookOf(icao)));
+}
+
+const SIZE_SCORES: Record<AirportType, number> = {
+  large: 2 * SEVERITY.LIFR,
+  medium: SEVERITY.LIFR,
+  small: 0,
+  heliport: 0,
+  seaplane: 0,
+};
+
+/**
+ * Reporting before silent, then by size, then the worse category, so that a green marker never hides its equal in fog.
+ * An airport that is likely to report counts as VFR until it has, so that most answers move no marker.
+ */
 function reportingFirst(sites: readonly MapSite[], weather: MapWeather): MapSite[] {
-  const [reporting, silent] = partition(
-    sites,
-    ({ icao, reportChance }) => weather.reports(icao) ?? reportChance >= LIKELY_PERCENT,
-  );
-  return reporting.concat(silent);
+  return byScore(sites, ({ icao, type, reportChance }) => {
+    const { verdict, reporting = reportChance >= LIKELY_PERCENT } = weather.outlookOf(icao);
+    return reporting ? SIZE_SCORES[type] + (SEVERITY[verdict.category] || SEVERITY.VFR) : 0;
+  });
 }
 
 /** In order of importance, so that markers that stay keep their order. */
@@ -65,8 +81,8 @@ export function chooseSites(view: View): MapSite[] {
   } = view;
   const drawn = areaOf(viewport, OVERSCAN_POINTS);
   const reach = widened(drawn, REACH_IN_SPACINGS * spacing);
-  const onTheWay = matching(within(reach, candidates.corridor), view).filter(({ icao }) =>
-    weather.reports(icao),
+  const onTheWay = matching(within(reach, candidates.corridor), view).filter(
+    ({ icao }) => weather.outlookOf(icao).reporting,
   );
   const others = matching(within(reach, candidates.pool), view);
   const rank = filtersWeather(filter) ? worstFirst : reportingFirst;

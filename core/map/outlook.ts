@@ -3,7 +3,6 @@ import { ceilingOf } from '../category/ceiling';
 import { type CategoryRules, SEVERITY } from '../category/rules';
 import { type Gap, gapVerdict, metarVerdict, ratedVerdict, type Verdict } from '../category/verdict';
 import { type Forecast, forecastAt } from '../reports/forecast';
-import { freshnessOf } from '../reports/freshness';
 import { type Hazard, hazardsOf } from '../reports/hazards';
 import type { Sky, Visibility } from '../reports/types';
 import type { Format } from '../units/format';
@@ -13,14 +12,14 @@ export interface Outlook {
   verdict: Verdict;
   hazards: readonly Hazard[];
   /** What was rated. */
-  conditions: (Sky & Visibility) | null;
+  conditions?: Sky & Visibility;
+  /** The cache holds a report, however old or empty. */
+  hasReport: boolean;
+  /** That report is in force now. Undefined until the source has answered for the airport. */
+  reporting?: boolean;
 }
 
 export interface MapWeather {
-  /** Whether the airport has a report in force. Undefined until the source has answered for it. */
-  reports(icao: string): boolean | undefined;
-  /** Whether the cache holds any report of it, however old or empty. */
-  hasReport(icao: string): boolean;
   outlookOf(icao: string): Outlook;
 }
 
@@ -31,7 +30,12 @@ export interface Moment {
   rules: CategoryRules;
 }
 
-const gapOutlook = (gap: Gap): Outlook => ({ verdict: gapVerdict(gap), hazards: [], conditions: null });
+const gapOutlook = (gap: Gap, reporting?: boolean): Outlook => ({
+  verdict: gapVerdict(gap),
+  hazards: [],
+  hasReport: false,
+  reporting,
+});
 
 export const isUnanswered = ({ gap }: Verdict): boolean => gap === 'loading' || gap === 'notLoaded';
 
@@ -40,33 +44,41 @@ export function gravityOf({ verdict, hazards }: Outlook): number {
   return SEVERITY[verdict.category] * 4 + (hazards.length > 0 ? 2 : 0) + (verdict.stale ? 0 : 1);
 }
 
-/** "400 ft · 2 SM": the ceiling, if there is one, and the visibility. */
+/** "Ceiling 400 ft · 2 SM", or "Visibility 2 SM" under no ceiling. */
 export function describeLimits({ conditions }: Outlook, format: Format): string {
   if (!conditions) return '';
   const { visibilitySm, visibilityBound } = conditions;
-  const ceiling = ceilingOf(conditions).ft === Infinity ? [] : [format.ceiling(conditions).text];
-  return ceiling
-    .concat(visibilitySm === null ? [] : format.visibility(visibilitySm, visibilityBound).text)
-    .join(' · ');
+  const visibility = format.visibility(visibilitySm, visibilityBound).text;
+  return ceilingOf(conditions).ft === Infinity
+    ? `Visibility ${visibility}`
+    : `Ceiling ${format.ceiling(conditions).text} · ${visibility}`;
 }
 
-export function forecastOutlook(forecast: Forecast | null): Outlook {
-  return forecast
-    ? {
-        verdict: ratedVerdict(forecast.worst.rating),
-        hazards: forecast.hazards,
-        conditions: forecast.worst.period,
-      }
-    : gapOutlook('noForecast');
+export function forecastVerdict(forecast: Forecast | null): Verdict {
+  return forecast ? ratedVerdict(forecast.worst.rating) : gapVerdict('noForecast');
 }
 
-function outlookFrom(report: LeanMetar | LeanTaf, { now, forecastTime, rules }: Moment): Outlook {
-  if ('periods' in report)
-    return forecastOutlook(forecastAt(withPeriods(report), forecastTime ?? now, rules));
-  const verdict = metarVerdict(report, rules, now);
-  return verdict.gap === 'tooOld'
-    ? gapOutlook('tooOld')
-    : { verdict, hazards: hazardsOf(report), conditions: report };
+function forecastOutlook(taf: LeanTaf, { now, forecastTime, rules }: Moment): Outlook {
+  const forecast = forecastAt(withPeriods(taf), forecastTime ?? now, rules);
+  return {
+    verdict: forecastVerdict(forecast),
+    hazards: forecast?.hazards ?? [],
+    conditions: forecast?.worst.period,
+    hasReport: true,
+    reporting: taf.status === 'decoded' && taf.validTo > now,
+  };
+}
+
+function observedOutlook(metar: LeanMetar, { now, rules }: Moment): Outlook {
+  const verdict = metarVerdict(metar, rules, now);
+  const reporting = metar.status === 'decoded' && verdict.gap !== 'tooOld';
+  return {
+    verdict,
+    hazards: reporting ? hazardsOf(metar) : [],
+    conditions: reporting ? metar : undefined,
+    hasReport: true,
+    reporting,
+  };
 }
 
 /** Rates each airport when it is first asked about. */
@@ -74,39 +86,26 @@ export function createMapWeather(reads: readonly StoredWeather[], moment: Moment
   const kind = moment.forecastTime === null ? 'metar' : 'taf';
   // A read of the other kind lingers while the scrubber leaves or reaches Now, and must colour nothing.
   const stored = reads.filter((read) => read.kind === kind);
-  const silent = gapOutlook(kind === 'metar' ? 'noReport' : 'noForecast');
+  const silent = gapOutlook(kind === 'metar' ? 'noReport' : 'noForecast', false);
   const unanswered = gapOutlook('loading');
   const outlooks = new Map<string, Outlook>();
 
-  /** Null when the source has answered without one. */
-  function reportOf(icao: string): LeanMetar | LeanTaf | null | undefined {
-    let answered = false;
+  function look(icao: string): Outlook {
+    let outlook = unanswered;
     for (let index = 0; index < stored.length; index++) {
       const { reports, askedAt } = stored[index]!;
       const report = reports.get(icao);
-      if (report) return report;
-      answered ||= askedAt.has(icao);
+      if (report)
+        return 'periods' in report ? forecastOutlook(report, moment) : observedOutlook(report, moment);
+      if (askedAt.has(icao)) outlook = silent;
     }
-    return answered ? null : undefined;
+    return outlook;
   }
 
   return {
-    reports(icao) {
-      const report = reportOf(icao);
-      if (report === undefined) return undefined;
-      if (report?.status !== 'decoded') return false;
-      return 'periods' in report
-        ? report.validTo > moment.now
-        : freshnessOf(report.observedAt, moment.now) !== 'tooOld';
-    },
-    hasReport: (icao) => Boolean(reportOf(icao)),
     outlookOf(icao) {
       let outlook = outlooks.get(icao);
-      if (!outlook) {
-        const report = reportOf(icao);
-        outlook = report ? outlookFrom(report, moment) : report === null ? silent : unanswered;
-        outlooks.set(icao, outlook);
-      }
+      if (!outlook) outlooks.set(icao, (outlook = look(icao)));
       return outlook;
     },
   };

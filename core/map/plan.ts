@@ -1,7 +1,7 @@
 // What a view needs: which airports compete for a marker, how far apart markers stay, and whose weather to ask for.
 import { AIRPORT_TYPES, type AirportType } from '../airports/types';
 import { type Area, areaOf, snapped, widened } from './area';
-import { filtersWeather, huntsWeather, type MapFilter } from './filter';
+import { huntsWeather, type MapFilter } from './filter';
 import { worldPoints } from './mercator';
 import { type Admission, LIKELY_PERCENT, type SiteQuery } from './sites';
 import { REACH_IN_SPACINGS } from './thin';
@@ -12,9 +12,7 @@ export const MAX_MARKERS = 500;
 export const OVERSCAN_POINTS = 32;
 
 const SNAP_POINTS = 64;
-const SPACING_POINTS = MARKER_SIZES.large + 8;
-/** A filter's matches stand closer, to show the shape of the weather. */
-const FILTERED_SPACING_POINTS = MARKER_SIZES.large + 1;
+const LEAST_SPACING_POINTS = MARKER_SIZES.large + 3;
 /** Where airports are everywhere, thinning leaves under 0.7 markers a square spacing. The rest is room for favourites. */
 const MARKERS_PER_SQUARE_SPACING = 0.85;
 /** Zoom counts in half steps. A map that is told 5 may report 4.999. */
@@ -30,6 +28,8 @@ const JOINS_AT: Record<AirportType, { likely: number; all: number }> = {
 };
 /** Below this zoom, a hunt for weather starts from the reports, which are far fewer than the airports. */
 const WIDE_BELOW_ZOOM = 7;
+
+const EVERYWHERE: Area = { west: 0, east: 1, north: 0, south: 1 };
 
 export interface Plan {
   /** In world units. */
@@ -51,10 +51,10 @@ function admissionAt(level: number, types: readonly AirportType[]): Admission {
 }
 
 /** On a large screen markers stand further apart, so that the cap never has to cut into a view. */
-function spacingPoints({ width, height }: Viewport, filter: MapFilter): number {
+function spacingPoints({ width, height }: Viewport): number {
   const squarePoints = (width + 2 * OVERSCAN_POINTS) * (height + 2 * OVERSCAN_POINTS);
   return Math.max(
-    filtersWeather(filter) ? FILTERED_SPACING_POINTS : SPACING_POINTS,
+    LEAST_SPACING_POINTS,
     Math.ceil(Math.sqrt((MARKERS_PER_SQUARE_SPACING * squarePoints) / MAX_MARKERS)),
   );
 }
@@ -62,15 +62,17 @@ function spacingPoints({ width, height }: Viewport, filter: MapFilter): number {
 export function planView(viewport: Viewport, filter: MapFilter): Plan {
   const { types } = filter;
   const level = Math.max(0, Math.floor((viewport.zoom + ZOOM_TOLERANCE) * 2) / 2);
-  const spacing = spacingPoints(viewport, filter) / worldPoints(level);
+  const spacing = spacingPoints(viewport) / worldPoints(level);
   const asked = snapped(areaOf(viewport, OVERSCAN_POINTS), SNAP_POINTS / worldPoints(level));
   // One spacing more than the reach, for the cells that the area's sides cut through.
-  const area = widened(asked, (REACH_IN_SPACINGS + 1) * spacing);
-  const everyAirport = { area, admission: admitAll(types) };
+  const near = widened(asked, (REACH_IN_SPACINGS + 1) * spacing);
+  const everyAirport = { area: near, admission: admitAll(types) };
 
   if (huntsWeather(filter))
     return { spacing, asked, pool: level < WIDE_BELOW_ZOOM ? 'reporting' : everyAirport, moreOnZoom: false };
   const moreOnZoom = types.some((type) => level < JOINS_AT[type].all);
+  // The large airports are few enough to read once, after which a pan reads nothing.
+  const area = level < JOINS_AT.medium.likely ? EVERYWHERE : near;
   // Without large airports low zoom would be empty, so the chosen types take their place.
   const pool =
     moreOnZoom && !types.includes('large')

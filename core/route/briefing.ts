@@ -18,10 +18,8 @@ export interface Briefing {
 
 function listedPassings({ passings, waypoints }: Route, weather: MapWeather): Passing[] {
   return passings.filter(({ site }) => {
-    const { verdict } = weather.outlookOf(site.icao);
-    const reports = isUnanswered(verdict)
-      ? site.reportChance >= LIKELY_PERCENT
-      : weather.hasReport(site.icao);
+    const { verdict, hasReport } = weather.outlookOf(site.icao);
+    const reports = isUnanswered(verdict) ? site.reportChance >= LIKELY_PERCENT : hasReport;
     return reports || waypoints.some(({ icao }) => icao === site.icao);
   });
 }

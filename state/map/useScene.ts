@@ -35,6 +35,8 @@ export interface Scene extends SceneChoices, Pick<ReadCandidates, 'retryAirports
   markers: readonly MapMarker[];
   feed: Feed;
   coverage: Coverage;
+  /** Some markers are grey only because their weather is on its way. */
+  coloring: boolean;
 }
 
 const NONE: readonly MapSite[] = [];
@@ -88,5 +90,7 @@ export function useScene(choices: SceneChoices): Scene {
     [makeMarkers, drawn, weather, moment, selectedIcao],
   );
 
-  return { ...choices, view, moment, weather, drawn, markers, feed, coverage, retryAirports };
+  const coloring =
+    feed.refreshing && drawn.some(({ icao }) => weather.outlookOf(icao).verdict.gap === 'loading');
+  return { ...choices, view, moment, weather, drawn, markers, feed, coverage, coloring, retryAirports };
 }

@@ -45,7 +45,7 @@ export function FilterSheet({ visible, filter, onChange, onClose }: FilterSheetP
         />
         <SwitchRow
           label="Only hazards"
-          hint="Storms, hail, freezing weather, ash, strong gusts"
+          hint="Storms, hail, ice, ash and strong gusts"
           testID="only-hazards"
           on={onlyHazards}
           onChange={(on) => change({ onlyHazards: on })}

@@ -12,6 +12,7 @@ import { selectionTick } from '../haptics';
 import { FilterSheet } from './FilterSheet';
 import { LegendSheet } from './LegendSheet';
 import { LegendTile } from './LegendTile';
+import { LoadingTile } from './LoadingTile';
 import { LocateButton } from './LocateButton';
 import { MapDock } from './MapDock';
 import { MapStatus } from './MapStatus';
@@ -65,6 +66,7 @@ export function MapScreen(): ReactElement {
           {!MapView && viewport && <NoMapNotice camera={viewport} onMove={moveTo} />}
         </View>
         <View style={styles.room}>
+          {scene.coloring && <LoadingTile />}
           {device.granted && (
             <LocateButton device={device} onFound={(at) => moveTo({ ...at, zoom: LOCAL_ZOOM })} />
           )}

@@ -6,11 +6,11 @@ import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { radius, shadow, space, themedStyles } from '../../theme';
+import { radius, space, themedStyles } from '../../theme';
 import { Divider } from '../Card';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
-import { CHROME_TEXT_SCALE } from './Tile';
+import { CHROME_TEXT_SCALE, Tile } from './Tile';
 
 const SHORT_SHARE_OF_SCREEN = 0.38;
 const SWIPE_POINTS = 16;
@@ -59,7 +59,7 @@ export function Panel<Item>({
     [],
   );
   return (
-    <View testID={testID} style={[styles.panel, { height }]} onAccessibilityEscape={frame.onClose}>
+    <Tile card testID={testID} style={{ height }} onAccessibilityEscape={frame.onClose}>
       <GestureDetector gesture={swipe}>
         <View collapsable={false}>
           <View style={styles.handle} />
@@ -92,18 +92,11 @@ export function Panel<Item>({
         ListFooterComponent={below}
         maintainVisibleContentPosition={FROM_THE_TOP}
       />
-    </View>
+    </Tile>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  panel: {
-    flexShrink: 1,
-    borderRadius: radius.card,
-    backgroundColor: colors.card,
-    boxShadow: shadow.floating,
-    overflow: 'hidden',
-  },
   handle: {
     alignSelf: 'center',
     width: 38,

@@ -33,7 +33,7 @@ export function RoutePanel({ route, scene, onEdit, ...frame }: RoutePanelProps):
   function place({ site, alongKm, offKm }: Passing): string {
     const along = format.distance(alongKm).text;
     const stop = route.waypoints.findIndex(({ icao }) => icao === site.icao);
-    if (stop < 0) return `${along} · ${format.distance(offKm).text} off`;
+    if (stop < 0) return `${along} along, ${format.distance(offKm).text} off`;
     return stop === 0
       ? 'Departure'
       : `${along} · ${stop === route.waypoints.length - 1 ? 'Destination' : 'Waypoint'}`;

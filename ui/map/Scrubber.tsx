@@ -45,7 +45,7 @@ export function Scrubber({ step, now, onChange }: ScrubberProps): ReactElement {
   const drag = Gesture.Pan().runOnJS(true).minDistance(0).onBegin(follow).onUpdate(follow);
 
   return (
-    <Tile style={styles.scrubber}>
+    <Tile card style={styles.scrubber}>
       <IconButton
         icon={CaretLeftIcon}
         label="An hour earlier"
@@ -105,12 +105,7 @@ export function Scrubber({ step, now, onChange }: ScrubberProps): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
-  scrubber: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: radius.card,
-    backgroundColor: colors.card,
-  },
+  scrubber: { flexShrink: 0, flexDirection: 'row', alignItems: 'center' },
   arrow: { backgroundColor: 'transparent' },
   slider: { flex: 1, paddingTop: space.sm, paddingBottom: space.xl - 2 },
   reading: { textAlign: 'center', fontVariant: ['tabular-nums'] },

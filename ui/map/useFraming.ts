@@ -1,7 +1,9 @@
 // Moves the map so that a new route, or the selected airport, is not under the controls.
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { cameraFitting, cameraUncovering, type Frame } from '../../core/map/camera';
+import { cameraFitting, cameraUncovering, type Frame, hasRoom, isSameView } from '../../core/map/camera';
 import type { Controls } from '../../core/map/controls';
+import type { Camera } from '../../core/map/types';
+import type { Route } from '../../core/route/planRoute';
 import type { MapCamera } from '../../state/map/useMapCamera';
 
 /** A panel that has just opened may still grow as its content comes in. */
@@ -11,15 +13,20 @@ type Framing = { frame: Frame } & Pick<Controls, 'route' | 'selected'> &
   Pick<MapCamera, 'heading' | 'moveTo'>;
 
 export function useFraming({ frame, route, selected, heading, moveTo }: Framing): void {
-  const fitted = useRef(route);
+  const lastFit = useRef<{ route: Route; camera: Camera }>(null);
   const reframe = useEffectEvent(() => {
     const present = heading();
-    const camera =
-      route && route !== fitted.current
-        ? cameraFitting(route.line, frame)
-        : selected && present && cameraUncovering(selected, present, frame);
-    fitted.current = route;
-    if (camera) moveTo(camera);
+    const last = lastFit.current;
+    if (selected) {
+      const camera = present && cameraUncovering(selected, present, frame);
+      if (camera) moveTo(camera);
+      return;
+    }
+    // A route is fitted again as panels come and go, until the user moves the map.
+    if (route && (route !== last?.route || (present && isSameView(present, last.camera) && hasRoom(frame)))) {
+      lastFit.current = { route, camera: cameraFitting(route.line, frame) };
+      moveTo(lastFit.current.camera);
+    }
   });
 
   useEffect(() => {

@@ -33,6 +33,10 @@ describe('of airports too close to be told apart', () => {
     expect(chosen({ answers: { NEXT: VFR } })).toEqual(['HUBB', 'FARR']);
   });
 
+  test('worse weather is drawn among airports of one size, but a strip does not displace a hub', () => {
+    expect(chosen({ answers: { HUBB: VFR, NEXT: MVFR, STRP: LIFR } })).toEqual(['NEXT', 'FARR']);
+  });
+
   test('a weather filter keeps the worst', () => {
     expect(chosen({ filter: ONLY_POOR, answers: { HUBB: VFR, NEXT: IFR, STRP: LIFR, FARR: MVFR } })).toEqual([
       'STRP',
@@ -62,9 +66,13 @@ test('"Only hazards" finds a thunderstorm in VFR, and not one of four hours ago'
 });
 
 test('the cap holds against airports packed as tightly as the spacing allows, and spares the selected one', () => {
-  const stepDeg = (27.1 * 360) / (256 * 2 ** 8);
+  const stepDeg = (29.2 * 360) / (256 * 2 ** 8);
   const lattice = Array.from({ length: 1600 }, (_, index) =>
-    site(`L${index}`, (Math.floor(index / 40) - 20) * stepDeg, ((index % 40) - 20) * stepDeg),
+    site(
+      `L${index}`,
+      (Math.floor(index / 40) - 20) * stepDeg * 0.87,
+      ((index % 40) - 20 + (Math.floor(index / 40) % 2) / 2) * stepDeg,
+    ),
   );
   const answers = Object.fromEntries(lattice.map(({ icao }) => [icao, IFR]));
   const drawn = chosen({

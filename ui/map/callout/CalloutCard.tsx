@@ -2,11 +2,11 @@
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Verdict } from '../../../core/category/verdict';
 import type { MapSite } from '../../../core/map/sites';
 import { useAirport } from '../../../state/useAirport';
-import { radius, shadow, size, space, themedStyles } from '../../../theme';
+import { size, space } from '../../../theme';
 import { openAirport } from '../../airports/openAirport';
 import { StarButton } from '../../airports/StarButton';
 import { Icon } from '../../Icon';
@@ -14,6 +14,7 @@ import { IconButton } from '../../IconButton';
 import { Text } from '../../Text';
 import { Touchable } from '../../Touchable';
 import { CategoryBadge } from '../../weather/CategoryBadge';
+import { CHROME_TEXT_SCALE, Tile } from '../Tile';
 
 const MAX_SHARE_OF_SCREEN = 0.45;
 
@@ -28,11 +29,10 @@ export function CalloutCard({
   onClose,
   children,
 }: CalloutProps & { verdict: Verdict; children: ReactNode }): ReactElement {
-  const styles = useStyles();
   const { data: airport } = useAirport(icao);
   const maxHeight = useWindowDimensions().height * MAX_SHARE_OF_SCREEN;
   return (
-    <View testID="map-callout" style={[styles.card, { maxHeight }]} onAccessibilityEscape={onClose}>
+    <Tile card testID="map-callout" style={{ maxHeight }} onAccessibilityEscape={onClose}>
       <ScrollView alwaysBounceVertical={false}>
         <Touchable
           feedback="tint"
@@ -43,7 +43,7 @@ export function CalloutCard({
         >
           <View>
             <View style={styles.title}>
-              <Text variant="name" maxFontSizeMultiplier={1.3}>
+              <Text variant="name" maxFontSizeMultiplier={CHROME_TEXT_SCALE}>
                 {icao}
               </Text>
               <CategoryBadge verdict={verdict} testID="callout-category" />
@@ -62,18 +62,11 @@ export function CalloutCard({
           <IconButton icon={XIcon} label={`Close ${icao}`} onPress={onClose} style={styles.close} />
         </View>
       </ScrollView>
-    </View>
+    </Tile>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  card: {
-    flexShrink: 1,
-    borderRadius: radius.card,
-    backgroundColor: colors.card,
-    boxShadow: shadow.floating,
-    overflow: 'hidden',
-  },
+const styles = StyleSheet.create({
   body: { gap: space.sm, padding: space.lg, paddingTop: space.md },
   title: {
     flexDirection: 'row',
@@ -86,4 +79,4 @@ const useStyles = themedStyles((colors) => ({
   shrinking: { flexShrink: 1 },
   buttons: { position: 'absolute', top: space.xs, right: space.xs, flexDirection: 'row' },
   close: { backgroundColor: 'transparent' },
-}));
+});

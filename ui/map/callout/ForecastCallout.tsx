@@ -3,7 +3,7 @@ import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { type ReactElement, useMemo } from 'react';
 import { gapVerdict } from '../../../core/category/verdict';
 import { describeBasis } from '../../../core/map/forecastTime';
-import { forecastOutlook, type Moment } from '../../../core/map/outlook';
+import { forecastVerdict, type Moment } from '../../../core/map/outlook';
 import { forecastAt } from '../../../core/reports/forecast';
 import { formatAge } from '../../../core/time/formatTime';
 import { useFormat } from '../../../state/user/useSettings';
@@ -29,9 +29,7 @@ export function ForecastCallout({
   const known = latest.get(site.icao);
   const taf = known?.report;
   const forecast = taf ? forecastAt(taf, time, rules) : null;
-  const verdict = known
-    ? forecastOutlook(forecast).verdict
-    : gapVerdict(feed.failure ? 'notLoaded' : 'loading');
+  const verdict = known ? forecastVerdict(forecast) : gapVerdict(feed.failure ? 'notLoaded' : 'loading');
   return (
     <CalloutCard {...props} verdict={verdict}>
       <TagRow>
