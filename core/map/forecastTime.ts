@@ -10,13 +10,13 @@ export function forecastTimeAt(step: number, now: number): number | null {
   return step === 0 ? null : (Math.floor(now / HOUR_MS) + step) * HOUR_MS;
 }
 
-/** "Temporary (TEMPO), otherwise VFR" */
+/** "IFR at times (TEMPO), otherwise VFR" */
 export function describeBasis({ worst, prevailing }: Forecast): string {
-  if (worst === prevailing) return 'Prevailing conditions';
+  const [passing, usual] = [worst, prevailing].map(({ rating }) => verdictName(ratedVerdict(rating)));
+  if (worst === prevailing) return `${usual} prevailing`;
   const { change, probability } = worst.period;
-  const group = [probability === null ? '' : `PROB${probability}`, change === 'TEMPO' ? 'TEMPO' : '']
-    .join(' ')
-    .trim();
-  const words = probability === null ? 'At times' : `${probability}% chance`;
-  return `${words} (${group || change}), otherwise ${verdictName(ratedVerdict(prevailing.rating))}`;
+  const group = probability === null ? change : `PROB${probability}${change === 'TEMPO' ? ' TEMPO' : ''}`;
+  if (passing === usual) return `${usual} prevailing, and in the ${group}`;
+  const words = probability === null ? `${passing} at times` : `${probability}% chance of ${passing}`;
+  return `${words} (${group}), otherwise ${usual}`;
 }

@@ -1,7 +1,7 @@
 // Keeps markers apart. Whether a point is kept depends only on the points within reach of it, never on a view's edges.
 import type { WorldPoint } from './area';
 
-/** Each round fills gaps that the last one left. A fourth would add about one marker in a hundred. */
+/** Each round fills gaps that the last one left. More rounds would pack a little tighter, and reach further. */
 const ROUNDS = 3;
 
 /** Points more than this many spacings apart have no say in whether each other is kept. */

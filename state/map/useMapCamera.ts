@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { getLocales } from 'expo-localization';
 import { type RefObject, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import type { Position } from '../../core/geo/greatCircle';
-import { type Frame, LOCAL_ZOOM, WORLD_CAMERA } from '../../core/map/camera';
+import { type Frame, isSameView, LOCAL_ZOOM, WORLD_CAMERA } from '../../core/map/camera';
 import { countryCamera } from '../../core/map/countryCamera';
 import { CAMERA_SCHEMA, linkedCamera, type MapLink } from '../../core/map/link';
 import type { Camera, Viewport } from '../../core/map/types';
@@ -46,27 +46,28 @@ export function useMapCamera(link: MapLink, position: Position | null, frame: Fr
     [sentTo, known, openingLink, country],
   );
 
-  // The first rest is the map's own. Until a second, the country only stands in for a position still to come.
-  const moves = useRef(known || openingLink.zoom !== null ? 1 : 0);
   const latest = useRef(known);
+  // Until the map has been moved, the country only stands in for a position that may still come.
+  const placed = useRef(known !== null);
   const onRest = useCallback(
     (viewport: Viewport) => {
+      placed.current ||= latest.current !== null && !isSameView(latest.current, viewport);
       latest.current = viewport;
       setRested(viewport);
-      if (++moves.current > 1) storeCamera(viewport);
+      if (placed.current) storeCamera(viewport);
     },
     [storeCamera],
   );
   const moveTo = useCallback((to: Camera) => {
-    moves.current += 2;
+    placed.current = true;
+    if (latest.current && isSameView(latest.current, to)) return;
     latest.current = to;
     if (handle.current) handle.current.moveTo(to);
     else setSentTo(to);
   }, []);
   useEffect(() => {
-    if (position && !known && moves.current <= 1)
-      moveTo({ ...position, zoom: openingLink.zoom ?? LOCAL_ZOOM });
-  }, [position, known, openingLink, moveTo]);
+    if (position && !placed.current) moveTo({ ...position, zoom: openingLink.zoom ?? LOCAL_ZOOM });
+  }, [position, openingLink, moveTo]);
 
   const { width, height } = frame;
   const imagined = useMemo(() => camera && { ...camera, width, height }, [camera, width, height]);

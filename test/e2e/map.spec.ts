@@ -129,12 +129,12 @@ test('a route is fitted and listed, and the scrubber recolours it from TAFs', as
   const slider = await page.getByRole('slider').boundingBox();
   expect(noaa.requests.filter(({ url }) => url.pathname.endsWith('/taf'))).toEqual([]);
 
-  await dragFinger(page, { x: slider.x + 5, y: slider.y + slider.height / 2 }, { x: slider.width / 2 - 5 });
+  await dragFinger(page, { x: slider.x + 11, y: slider.y + slider.height / 2 }, { x: slider.width / 2 - 11 });
   await expect(page.getByRole('slider')).toHaveAttribute('aria-valuenow', '12');
   await expect(headline).toHaveText(/Worst on the way.*Forecast for .*1 unknown.*LIFR/);
   await expectMarker(page, 'KPAO', 'No forecast');
   await page.getByTestId('marker-KTRK').tap();
-  await expect(page.getByTestId('map-callout')).toContainText('At times (TEMPO), otherwise VFR');
+  await expect(page.getByTestId('map-callout')).toContainText('LIFR at times (TEMPO), otherwise VFR');
 
   await button(page, 'Back to the present weather').tap();
   await expectMarker(page, 'KTRK', 'VFR');

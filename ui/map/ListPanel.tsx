@@ -12,11 +12,16 @@ import { Text } from '../Text';
 import { Panel, type PanelFrame } from './Panel';
 import { SiteRow } from './SiteRow';
 
+function extent({ coverage, view, filter }: Scene, count: number): string {
+  if (coverage === 'failed') return 'The weather is not loaded in full';
+  if (coverage === 'loading' && count === 0) return 'Checking the weather…';
+  return `${counted(count, isActive(filter) ? 'matching airport' : 'airport')} ${view?.plan.moreOnZoom ? 'at this zoom' : 'in view'}`;
+}
+
 /** What the list leaves out, and how to see it. */
 function footnote({ coverage, view, filter, step }: Scene, empty: boolean): string {
-  if (coverage === 'failed')
-    return 'The weather could not be loaded in full, so there may be worse than is listed.';
-  if (coverage === 'loading' && empty) return 'Checking the weather…';
+  if (coverage === 'failed') return 'There may be worse weather than is listed.';
+  if (coverage === 'loading' && empty) return '';
   if (view?.plan.moreOnZoom)
     return 'More airports join as you zoom in. “Only IFR/LIFR” in the filter looks at all of them.';
   if (view?.plan.pool === 'reporting' && step > 0) return 'Zoom in for the forecasts of small airports.';
@@ -40,7 +45,7 @@ export function ListPanel({ scene, ...frame }: PanelFrame & { scene: Scene }): R
           ? 'Worst weather first'
           : `Forecast for ${format.clock(moment.forecastTime)}`
       }
-      subtitle={`${counted(sites.length, 'airport')} ${view?.plan.moreOnZoom ? 'at this zoom' : 'in view'}`}
+      subtitle={extent(scene, sites.length)}
       items={sites}
       keyOf={({ icao }) => icao}
       renderItem={({ item }) => {

@@ -43,11 +43,12 @@ export function MapScreen(): ReactElement {
 
   useFraming({ frame, route, selected, heading, moveTo });
   useFollowLink(link, (followed, airport) => {
-    const camera = linkedCamera(followed, viewport);
+    const camera = linkedCamera(followed, heading());
     if (camera) moveTo(camera);
     change({ selected: airport, panel: null, sheet: null });
   });
 
+  const docked = selected !== null || panel !== null;
   const select = (icao: string): void => {
     selectionTick();
     change({ selected: scene.drawn.find((site) => site.icao === icao) ?? null });
@@ -62,12 +63,12 @@ export function MapScreen(): ReactElement {
             <LegendTile onPress={() => change({ sheet: 'legend' })} />
             <Toolbar controls={controls} change={change} />
           </View>
-          <MapStatus scene={scene} routeShowing={panel === 'route' && !selected} change={change} />
+          <MapStatus scene={scene} docked={docked} change={change} />
           {!MapView && viewport && <NoMapNotice camera={viewport} onMove={moveTo} />}
         </View>
         <View style={styles.room}>
           {scene.coloring && <LoadingTile />}
-          {device.granted && (
+          {device.granted && !docked && (
             <LocateButton device={device} onFound={(at) => moveTo({ ...at, zoom: LOCAL_ZOOM })} />
           )}
         </View>

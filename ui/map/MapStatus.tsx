@@ -33,15 +33,15 @@ function FilterStatus({ scene, onClear }: { scene: Scene; onClear(): void }): Re
 
 interface MapStatusProps {
   scene: Scene;
-  /** The route's panel is open, and names it already. */
-  routeShowing: boolean;
+  /** A panel or the callout is open, and needs the room more than the route's chip does. */
+  docked: boolean;
   change: ChangeControls;
 }
 
-export function MapStatus({ scene, routeShowing, change }: MapStatusProps): ReactElement {
+export function MapStatus({ scene, docked, change }: MapStatusProps): ReactElement {
   const format = useFormat();
   const { forecastTime, now } = scene.moment;
-  const route = routeShowing ? null : scene.route;
+  const route = docked ? null : scene.route;
   const filtered = isActive(scene.filter);
   return (
     <>

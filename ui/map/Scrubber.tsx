@@ -56,6 +56,7 @@ export function Scrubber({ step, now, onChange }: ScrubberProps): ReactElement {
         <View
           accessible
           role="slider"
+          tabIndex={0}
           aria-label="Forecast time"
           aria-valuemin={0}
           aria-valuemax={MAX_HOURS_AHEAD}
@@ -107,7 +108,7 @@ export function Scrubber({ step, now, onChange }: ScrubberProps): ReactElement {
 const useStyles = themedStyles((colors) => ({
   scrubber: { flexShrink: 0, flexDirection: 'row', alignItems: 'center' },
   arrow: { backgroundColor: 'transparent' },
-  slider: { flex: 1, paddingTop: space.sm, paddingBottom: space.xl - 2 },
+  slider: { flex: 1, paddingTop: space.sm, paddingBottom: space.xl - 2, cursor: 'pointer' },
   reading: { textAlign: 'center', fontVariant: ['tabular-nums'] },
   rail: { height: THUMB_POINTS, marginHorizontal: THUMB_POINTS / 2, marginTop: 2, justifyContent: 'center' },
   track: { height: 6, borderRadius: radius.pill, backgroundColor: colors.divider },

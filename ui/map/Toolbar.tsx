@@ -88,6 +88,7 @@ const useStyles = themedStyles((colors) => ({
   bar: { flex: 1, maxWidth: 232, flexDirection: 'row', gap: PADDING, padding: PADDING },
   tool: {
     flexGrow: 1,
+    flexShrink: 1,
     minWidth: size.target,
     minHeight: size.target + PADDING,
     alignItems: 'center',

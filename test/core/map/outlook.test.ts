@@ -47,13 +47,14 @@ test('a marker is made anew only when its weather, colour or selection changes',
 });
 
 const CHANGEABLE =
-  '24010KT 9999 FEW040 TEMPO 1514/1516 BKN008 PROB30 1518/1520 0400 FG PROB40 TEMPO 1521/1523 BKN020';
+  '24010KT 9999 FEW040 TEMPO 1514/1516 BKN008 PROB30 1518/1520 0400 FG PROB40 TEMPO 1521/1523 BKN020 TEMPO 1523/1524 24015G25KT';
 
 test.each([
-  [13, 'forecast VFR', 'Prevailing conditions'],
-  [15, 'forecast IFR', 'At times (TEMPO), otherwise VFR'],
-  [19, 'forecast LIFR', '30% chance (PROB30), otherwise VFR'],
-  [22, 'forecast MVFR', '40% chance (PROB40 TEMPO), otherwise VFR'],
+  [23, 'forecast VFR', 'VFR prevailing, and in the TEMPO'],
+  [13, 'forecast VFR', 'VFR prevailing'],
+  [15, 'forecast IFR', 'IFR at times (TEMPO), otherwise VFR'],
+  [19, 'forecast LIFR', '30% chance of LIFR (PROB30), otherwise VFR'],
+  [22, 'forecast MVFR', '40% chance of MVFR (PROB40 TEMPO), otherwise VFR'],
 ])('at %s:00 a marker takes the worst in force, %s, and the callout says which', (hour, words, basis) => {
   const time = march(15, hour);
   expect(markerIn(weatherOf({ EGPF: CHANGEABLE }, time), time).label).toBe(`EGPF, EGPF Field, ${words}`);
