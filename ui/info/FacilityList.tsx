@@ -14,7 +14,7 @@ function FacilityRow({ title, detail, figure }: FacilityLine): ReactElement {
         <Text variant="strong" style={styles.title}>
           {title}
         </Text>
-        <Text variant="figure">
+        <Text variant="figure" style={styles.figure}>
           {figure.value}
           <Text variant="label" style={styles.unit}>{` ${figure.unit}`}</Text>
         </Text>
@@ -43,8 +43,9 @@ export function FacilityList({ title, lines }: { title: string; lines: FacilityL
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingVertical: space.md },
-  firstLine: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.lg },
+  firstLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg },
   title: { flexShrink: 1 },
+  figure: { flexGrow: 1, textAlign: 'right' },
   // A nested line height would replace the figure's on Android.
   unit: { lineHeight: undefined },
 });
