@@ -1,5 +1,6 @@
-// A value that the user stores. A change shows at once; if it cannot be saved, it is taken back and the user is told.
+// A value that the user stores. A change shows once it is saved, so what is on screen survives a restart.
 import { type QueryKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { Mutex } from 'async-mutex';
 import { useCallback } from 'react';
 import { type Runtime, useRuntime } from '../runtime';
 import { useShowToast } from '../toast';
@@ -27,6 +28,9 @@ export function useUserValue<Value, Selected = Value>(
   return useQuery({ ...userValueQuery(stored, useRuntime()), select });
 }
 
+/** Each edit must start from the result of the one before. */
+const edits = new Mutex();
+
 export function useChangeUserValue<Value>(stored: UserValue<Value>): Change<Value> {
   const runtime = useRuntime();
   const showToast = useShowToast();
@@ -35,13 +39,14 @@ export function useChangeUserValue<Value>(stored: UserValue<Value>): Change<Valu
       const { queryClient } = runtime;
       const query = userValueQuery(stored, runtime);
       try {
-        await queryClient.ensureQueryData(query);
-        const edited = queryClient.setQueryData<Value>(query.queryKey, (current) => edit(current as Value));
-        await stored.write(runtime, edited as Value);
+        await edits.runExclusive(async () => {
+          const edited = edit(await queryClient.ensureQueryData(query));
+          await stored.write(runtime, edited);
+          queryClient.setQueryData(query.queryKey, edited);
+        });
         return true;
       } catch {
         showToast({ message: 'Could not save. Check that the device has free storage.' });
-        await queryClient.invalidateQueries({ queryKey: query.queryKey, refetchType: 'all' });
         return false;
       }
     },

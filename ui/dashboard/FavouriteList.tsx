@@ -2,7 +2,7 @@
 import { cloneElement, type ReactElement, useCallback, useMemo, useState } from 'react';
 import { type RefreshControlProps, StyleSheet, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
-import ReorderableList from 'react-native-reorderable-list';
+import ReorderableList, { type ReorderableListReorderEvent } from 'react-native-reorderable-list';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { LocatedFavourite } from '../../core/favourites/locateFavourites';
 import { useNow } from '../../state/useNow';
@@ -36,6 +36,13 @@ export function FavouriteList({ favourites, metars, refreshControl }: FavouriteL
     scheduleOnRN(setDragging, false);
   }, []);
 
+  // The list leaves a dropped card where it fell, so after a failed save it starts afresh from the stored order.
+  const [failedDrops, setFailedDrops] = useState(0);
+  async function reorder({ from, to }: ReorderableListReorderEvent): Promise<void> {
+    const moved = favourites[from];
+    if (moved && !(await arranging.move(moved, to))) setFailedDrops((count) => count + 1);
+  }
+
   // Only over the handles: anywhere else, an active pan would take the touch from Android's pull to refresh.
   const dragPan = useMemo(
     () =>
@@ -53,6 +60,7 @@ export function FavouriteList({ favourites, metars, refreshControl }: FavouriteL
         </View>
       )}
       <ReorderableList
+        key={failedDrops}
         data={favourites as LocatedFavourite[]}
         keyExtractor={({ icao }) => icao}
         renderItem={({ item, index }) => (
@@ -67,7 +75,7 @@ export function FavouriteList({ favourites, metars, refreshControl }: FavouriteL
             onGrab={onGrab}
           />
         )}
-        onReorder={({ from, to }) => favourites[from] && arranging.move(favourites[from], to)}
+        onReorder={reorder}
         onDragEnd={onDragEnd}
         panGesture={dragPan}
         cellAnimations={LIFTED}

@@ -12,7 +12,7 @@ export interface Placed {
 }
 
 export interface Arranging {
-  move(favourite: LocatedFavourite, to: number): void;
+  move(favourite: LocatedFavourite, to: number): Promise<boolean>;
   /** Offers to undo it, back to the same place. */
   remove(placed: Placed): Promise<void>;
 }
@@ -22,10 +22,11 @@ export function useArranging(): Arranging {
   const showToast = useShowToast();
   return useMemo(
     () => ({
-      move(favourite, to) {
+      async move(favourite, to) {
         lightImpact();
-        AccessibilityInfo.announceForAccessibility(`${favourite.icao} is now number ${to + 1}`);
-        void place(favourite, to);
+        const saved = await place(favourite, to);
+        if (saved) AccessibilityInfo.announceForAccessibility(`${favourite.icao} is now number ${to + 1}`);
+        return saved;
       },
       async remove({ favourite, position }) {
         lightImpact();
@@ -46,11 +47,11 @@ export interface ArrangeAction {
 export function arrangeActions(placed: Placed, count: number, { move, remove }: Arranging): ArrangeAction[] {
   const { favourite, position } = placed;
   const actions: (ArrangeAction | false)[] = [
-    position > 0 && { name: 'up', label: 'Move up', perform: () => move(favourite, position - 1) },
+    position > 0 && { name: 'up', label: 'Move up', perform: () => void move(favourite, position - 1) },
     position < count - 1 && {
       name: 'down',
       label: 'Move down',
-      perform: () => move(favourite, position + 1),
+      perform: () => void move(favourite, position + 1),
     },
     { name: 'remove', label: 'Remove', perform: () => void remove(placed) },
   ];

@@ -28,7 +28,9 @@ function Identity({ airport }: { airport: Airport }): ReactElement {
   const elevation = airport.elevationFt === null ? 'unknown' : format.height(airport.elevationFt).text;
   return (
     <View style={styles.identity}>
-      <Text variant="headline">{airport.name}</Text>
+      <Text variant="headline" maxFontSizeMultiplier={1.4}>
+        {airport.name}
+      </Text>
       <Text variant="secondary">{`${AIRPORT_TYPE_NAMES[airport.type]} · Elevation ${elevation}`}</Text>
     </View>
   );

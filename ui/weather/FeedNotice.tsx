@@ -14,7 +14,7 @@ const REASONS: Record<RefreshFailure, string> = {
   refused: 'The weather service is not available.',
   timeout: 'The weather service took too long to answer.',
   garbled: 'The answer could not be read. This network may need a sign-in.',
-  storage: 'It could not be stored. Check that the device has free storage.',
+  storage: 'The answer could not be stored. Check that the device has free storage.',
 };
 
 export function FeedNotice({ feed }: { feed: Feed }): ReactElement | null {
@@ -23,11 +23,11 @@ export function FeedNotice({ feed }: { feed: Feed }): ReactElement | null {
   const now = useNow();
   if (!offline && !failure) return null;
   const banner =
-    dataFrom === null ? 'Offline – no weather stored' : `Offline – data from ${format.time(dataFrom, now)}`;
+    dataFrom === null ? 'Offline – no data stored' : `Offline – data from ${format.time(dataFrom, now)}`;
   return (
     <Notice
       icon={offline ? WifiSlashIcon : WarningCircleIcon}
-      title={offline ? banner : 'Could not update the weather'}
+      title={offline ? banner : 'Could not update'}
       detail={failure ? REASONS[failure] : undefined}
     >
       {failure && (

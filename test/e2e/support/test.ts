@@ -5,7 +5,14 @@ import { type FakeNoaa, startFakeNoaa } from '../../stand-ins/fakeNoaa';
 const LOOPBACK = /^(blob:|data:|https?:\/\/(127\.0\.0\.1|localhost)[:/])/;
 
 export const test = base.extend<{ noaa: FakeNoaa }>({
-  page: async ({ page }, provide) => {
+  // A fresh profile on disk: SQLite writes up to 20 times more slowly in Playwright's usual incognito context.
+  context: async ({ playwright }, provide) => {
+    const context = await playwright.chromium.launchPersistentContext('');
+    await provide(context);
+    await context.close();
+  },
+  page: async ({ context }, provide) => {
+    const page = context.pages()[0]!;
     const problems: string[] = [];
     page.on('pageerror', (error) => {
       problems.push(error.stack ?? error.message);
