@@ -10,7 +10,7 @@ export interface Level {
   below: number;
 }
 
-export interface HeightScale {
+interface HeightScale {
   /** Points above the ground. */
   riseOf(ft: number): number;
   topRise: number;

@@ -6,7 +6,7 @@ import { describeLayer } from '../reports/cloudWords';
 import type { ClearSky, CloudCover, CloudLayer, Sky } from '../reports/types';
 import type { Format } from '../units/format';
 
-export interface SkyWords {
+interface SkyWords {
   /** Stands in a view that has no band to draw. */
   headline: string | null;
   /** What the drawing cannot show. */

@@ -20,7 +20,7 @@ export interface Panel {
   trace: Trace;
 }
 
-export interface PanelInput {
+interface PanelInput {
   observed: Span<MetarReport>[];
   scale: TimeScale;
   rules: CategoryRules;

@@ -10,7 +10,7 @@ import type { Format } from '../units/format';
 import type { Interval, Span } from './spans';
 import type { TafTimeline } from './tafTimeline';
 
-export interface PeriodRow extends DecodedRow {
+interface PeriodRow extends DecodedRow {
   /** The period leaves this element as it was. */
   inherited: boolean;
 }

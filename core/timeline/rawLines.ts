@@ -1,5 +1,5 @@
 // Sets a raw TAF out as forecasters write it, a line for each change. Only the spaces between its words alter.
-export interface RawLine {
+interface RawLine {
   /** The words that open a change, such as `PROB30 TEMPO 1514/1518`. The first line has none. */
   opening: string[];
   rest: string[];

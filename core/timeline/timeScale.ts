@@ -10,7 +10,7 @@ export interface TimeScale extends Interval {
   right: number;
 }
 
-export interface TimeTick {
+interface TimeTick {
   x: number;
   hour: string;
   /** On the first tick of a day. */

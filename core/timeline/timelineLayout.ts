@@ -10,7 +10,7 @@ export interface NowMark {
   flag: Box;
 }
 
-export interface TimelineLayout {
+interface TimelineLayout {
   scale: TimeScale;
   /** An empty lane has no height. */
   lanes: Record<keyof TafTimeline, Lane>;

@@ -1,5 +1,5 @@
 // History's chart: each report's category, then ceiling and visibility over the colours of the user's categories.
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement } from 'react';
 import { G, Path, Rect } from 'react-native-svg';
 import { categoryColor } from '../../core/category/rules';
 import { type HistoryChart, historyChart } from '../../core/history/historyChart';
@@ -67,15 +67,18 @@ function Plot({ panel, chart: { scale, reported } }: { panel: Panel; chart: Hist
   );
 }
 
-export function TrendCard({ reports, now }: { reports: MetarReport[]; now: number }): ReactElement {
+export const TrendCard = memo(function TrendCard({
+  reports,
+  now,
+}: {
+  reports: MetarReport[];
+  now: number;
+}): ReactElement {
   const rules = useRules();
   const format = useFormat();
   const { pressed, divider } = useColors();
   const width = useCardWidth() - 2 * space.lg;
-  const chart = useMemo(
-    () => historyChart(reports, { width, now, rules, format }),
-    [reports, width, now, rules, format],
-  );
+  const chart = historyChart(reports, { width, now, rules, format });
   const { scale, panels, axisY, ratingsLane } = chart;
   return (
     <Card>
@@ -112,4 +115,4 @@ export function TrendCard({ reports, now }: { reports: MetarReport[]; now: numbe
       </Legend>
     </Card>
   );
-}
+});
