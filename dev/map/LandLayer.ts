@@ -65,7 +65,8 @@ export class LandLayer extends GridLayer {
     canvas.width = canvas.height = Math.round(PAINTED_POINTS * devicePixelRatio);
     canvas.style.width = `${PAINTED_POINTS}px`;
     // In a world view, Antarctica runs on to the foot of the screen.
-    if (tile.y === 2 ** tile.z - 1) canvas.style.borderBottom = `100vh solid ${colors.land}`;
+    if (tile.y === 2 ** tile.z - 1)
+      Object.assign(canvas.style, { paddingBottom: '100vh', background: colors.land });
 
     const pen = canvas.getContext('2d', { alpha: false })!;
     pen.scale(canvas.width / PAINTED_POINTS, canvas.height / PAINTED_POINTS);
