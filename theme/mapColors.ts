@@ -14,11 +14,11 @@ const light = {
 export type MapColors = typeof light;
 
 const dark: MapColors = {
-  land: '#193155',
-  sea: '#07132B',
-  border: '#41608F',
-  road: '#213A60',
-  airfield: '#27426B',
+  land: '#151F33',
+  sea: '#040A18',
+  border: '#405070',
+  road: '#202C44',
+  airfield: '#2A3854',
   label: COLORS.dark.muted,
   route: COLORS.dark.accent,
 };

@@ -1,7 +1,6 @@
-// The browser's map: Leaflet over offline outlines, with the phone's marker images.
+// The browser's map: Leaflet over offline outlines, with the same markers as the phone's.
 import 'leaflet/dist/leaflet.css';
 import './map.css';
-import { once } from 'es-toolkit';
 import type { Map as Leaflet } from 'leaflet';
 import { type ReactElement, useEffect, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
@@ -11,10 +10,11 @@ import { font, motionMs, space, useAppearance } from '../../theme';
 import { MAP_COLORS } from '../../theme/mapColors';
 import { createMap, prefersStillness } from './createMap';
 import { LandLayer } from './LandLayer';
-import { loadOutlines, type Outlines } from './outlines';
+import { type Outlines, worldOutlines } from './outlines';
 import { Overlays } from './Overlays';
 
-const worldOutlines = once(loadOutlines);
+/** The land lets the first markers go ahead of it, for at most this long. */
+const LAND_WAIT_MS = 400;
 
 export function LeafletMap({ ref, ...props }: MapProps): ReactElement {
   const { markers, route, userPosition, bottomInset } = props;
@@ -35,7 +35,6 @@ export function LeafletMap({ ref, ...props }: MapProps): ReactElement {
     const created = createMap(element.current!, () => latest.current);
     map.current = created;
     overlays.current = new Overlays(created, (icao) => latest.current.onMarkerPress(icao));
-    void worldOutlines().then(setOutlines);
     return () => void created.remove();
   }, []);
 
@@ -51,6 +50,12 @@ export function LeafletMap({ ref, ...props }: MapProps): ReactElement {
     }),
     [],
   );
+
+  const hasMarkers = markers.length > 0;
+  useEffect(() => {
+    const wait = setTimeout(() => setOutlines(worldOutlines()), hasMarkers ? 0 : LAND_WAIT_MS);
+    return () => clearTimeout(wait);
+  }, [hasMarkers]);
 
   useEffect(() => {
     if (!outlines) return;

@@ -1,21 +1,19 @@
 // What Leaflet draws over the land: markers, the route and the user, each on the copy of the world in view.
 import { icon, type Icon, layerGroup, type Map as LeafletMap, Marker, polyline } from 'leaflet';
-import type { ImageRequireSource } from 'react-native';
-import { SIGN_IMAGES } from '../../assets/markers';
 import type { Position } from '../../core/geo/greatCircle';
 import { longitudeNear } from '../../core/map/mercator';
 import { type MapMarker, MARKER_SIZES } from '../../core/map/types';
 import { type Appearance, size } from '../../theme';
 import { MAP_COLORS, ROUTE_WIDTH_POINTS } from '../../theme/mapColors';
-import { markerImage, markerLevel, type Sign, SIGN_LEVEL } from '../../ui/map/markerImages';
+import { markerSvg, type Sign, signSvg } from '../../ui/map/markerDrawing';
+import { markerLevel, SIGN_LEVEL } from '../../ui/map/markerImages';
 
 /** Leaflet adds a marker's height on screen to its z-index, so levels must be further apart than that. */
 const Z_PER_LEVEL = 100_000;
 
-/** On the web Metro gives an image as an address, but leaves out the scale in its file name. */
-function iconOf(image: ImageRequireSource, points: number): Icon {
-  const { uri } = image as unknown as { uri: string };
-  return icon({ iconUrl: uri.replace(/\.png$/, '@3x.png'), iconSize: [points, points] });
+/** The drawing that the phone's image files are rendered from. A browser that is offline could not fetch those. */
+function iconOf(svg: string, points: number): Icon {
+  return icon({ iconUrl: `data:image/svg+xml,${encodeURIComponent(svg)}`, iconSize: [points, points] });
 }
 
 export class Overlays {
@@ -43,7 +41,7 @@ export class Overlays {
     for (const marker of markers) {
       const shown = this.airports.get(marker.icao);
       if (shown?.marker === marker) continue;
-      const picture = iconOf(markerImage(marker), MARKER_SIZES[marker.type]);
+      const picture = iconOf(markerSvg(marker), MARKER_SIZES[marker.type]);
       const pin = shown?.pin.setIcon(picture) ?? this.addAirport(marker, picture);
       const element = pin.setZIndexOffset(markerLevel(marker) * Z_PER_LEVEL).getElement()!;
       element.dataset.testid = `marker-${marker.icao}`;
@@ -56,7 +54,7 @@ export class Overlays {
   /** Returns the function that takes the sign away again. */
   showSign(sign: Sign, position: Position, appearance: Appearance): () => void {
     const pin = new Marker(this.inView(position), {
-      icon: iconOf(SIGN_IMAGES[sign][appearance], size.target),
+      icon: iconOf(signSvg(sign, appearance), size.target),
       zIndexOffset: SIGN_LEVEL * Z_PER_LEVEL,
       alt: sign === 'user' ? 'Your position' : '',
       interactive: false,

@@ -1,4 +1,5 @@
 // Natural Earth's coasts and borders, projected once into world units.
+import { once } from 'es-toolkit';
 import type { Position as LonLat } from 'geojson';
 import { feature, mesh } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
@@ -48,12 +49,12 @@ function projectCoast(ring: LonLat[]): Outline {
   return circlesPole ? project([pole, ...ring, pole]) : outline;
 }
 
-/** The atlas is a bundle of its own, so that neither the app nor the markers wait for it. */
-export async function loadOutlines(): Promise<Outlines> {
-  const atlas = (await import('world-atlas/countries-50m.json')).default as unknown as Atlas;
+export const worldOutlines = once((): Outlines => {
+   
+  const atlas: Atlas = require('world-atlas/countries-50m.json');
   const rings = feature(atlas, atlas.objects.land).features.flatMap(({ geometry }) =>
     geometry.type === 'MultiPolygon' ? geometry.coordinates.flat() : [],
   );
   const borders = mesh(atlas, atlas.objects.countries, (one, other) => one !== other);
   return { coasts: rings.map(projectCoast), borders: borders.coordinates.map(project) };
-}
+});

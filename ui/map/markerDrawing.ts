@@ -1,9 +1,10 @@
-// The one drawing of an airport marker, as SVG. After changing it, run `npm run markers`.
+// The one drawing of each mark on the map, as SVG. After changing it, run `npm run markers`.
 import type { AirportType } from '../../core/airports/types';
 import { NO_DATA_COLOR } from '../../core/category/swatches';
 import { MARKER_SIZES, type MarkerLook } from '../../core/map/types';
-import { COLORS } from '../../theme/colors';
+import { type Appearance, COLORS } from '../../theme/colors';
 import { inkOn } from '../../theme/ink';
+import { size as sizes } from '../../theme/metrics';
 
 const { card: WHITE, heading: NAVY } = COLORS.light;
 
@@ -42,7 +43,7 @@ export function centredSvg(size: number, shapes: string): string {
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="${viewBox}">${shapes}</svg>`;
 }
 
-export function disc(radius: number, color: string, opacity = 1): string {
+function disc(radius: number, color: string, opacity = 1): string {
   return `<circle r="${radius}" fill="${color}" fill-opacity="${opacity}"/>`;
 }
 
@@ -63,4 +64,18 @@ export function markerSvg({ type, color, hollow }: MarkerLook): string {
     ? disc(well, WHITE) + icon(type, well * 0.86, quiet ? COLORS.light.muted : NAVY)
     : icon(type, face * 0.78, quiet ? WHITE : inkOn(color));
   return centredSvg(size, `<g opacity="${quiet ? 0.8 : 1}">${rim}${disc(face, color)}${centre}</g>`);
+}
+
+/** The ring about the selected airport, and the dot where the user is. Each is one touch target wide. */
+export const SIGNS = ['halo', 'user'] as const;
+export type Sign = (typeof SIGNS)[number];
+
+export function signSvg(sign: Sign, appearance: Appearance): string {
+  const { heading, accent, onAccent } = COLORS[appearance];
+  const ring = `<circle r="17" fill="none" stroke="${heading}" stroke-width="2.5"/>`;
+  const shapes = {
+    halo: disc(sizes.target / 2, heading, 0.16) + ring,
+    user: disc(17, accent, 0.2) + disc(8, onAccent) + disc(5.5, accent),
+  };
+  return centredSvg(sizes.target, shapes[sign]);
 }

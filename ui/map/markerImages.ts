@@ -1,10 +1,7 @@
 // Which pre-rendered picture a map shows for a marker, and what lies on top of what.
 import type { ImageRequireSource } from 'react-native';
-import { AIRPORT_IMAGES, type SIGN_IMAGES } from '../../assets/markers';
+import { AIRPORT_IMAGES } from '../../assets/markers';
 import type { MapMarker, MarkerLook } from '../../core/map/types';
-
-/** The ring about the selected airport, or the dot where the user is. */
-export type Sign = keyof typeof SIGN_IMAGES;
 
 export const SIGN_LEVEL = 1;
 
@@ -13,7 +10,7 @@ export function markerLevel({ selected }: MapMarker): number {
   return SIGN_LEVEL + (selected ? 2 : 1);
 }
 
-/** For maps. Anywhere else, use MarkerIcon. */
+/** For the phone's map. Anywhere else, use MarkerIcon. */
 export function markerImage({ type, color, hollow }: MarkerLook): ImageRequireSource {
   return AIRPORT_IMAGES[color][type][hollow ? 1 : 0];
 }
