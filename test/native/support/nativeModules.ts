@@ -2,6 +2,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import { afterEach, expect, jest } from '@jest/globals';
 
+jest.mock('expo-location');
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

@@ -13,6 +13,9 @@ import { createNodeDatabases } from '../../stand-ins/nodeDatabases';
 import { createStandInWeather } from '../../stand-ins/standInWeather';
 import { type DevicePlace, placeDevice } from './deviceLocation';
 
+// The router's test library swaps in a Reanimated that lacks hooks which the lists use. The real one runs here.
+jest.dontMock('react-native-reanimated');
+
 let uninstall = async () => {};
 afterEach(() => uninstall());
 
