@@ -14,11 +14,11 @@ const light = {
 export type MapColors = typeof light;
 
 const dark: MapColors = {
-  land: '#151F33',
+  land: '#1A2539',
   sea: '#040A18',
-  border: '#405070',
-  road: '#202C44',
-  airfield: '#2A3854',
+  border: '#4A5B7C',
+  road: '#25324A',
+  airfield: '#303F5B',
   label: COLORS.dark.muted,
   route: COLORS.dark.accent,
 };
