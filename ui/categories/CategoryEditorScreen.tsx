@@ -23,7 +23,7 @@ export function CategoryEditorScreen(): ReactElement {
   const form = useRulesForm();
   const favourites = useFavouriteEffects(form.rules);
   const { reveal, scrollProps, contentRef } = useReveal();
-  const { save, saved } = useSave(form, reveal);
+  const { save, isSaved } = useSave(form, reveal);
   const { paddingHorizontal } = usePageMargins();
   const { fontScale } = useWindowDimensions();
   // The keyboard covers the room that the save bar leaves for the home bar.
@@ -58,7 +58,7 @@ export function CategoryEditorScreen(): ReactElement {
         </View>
         <SaveBar form={form} onSave={save} />
       </KeyboardAvoidingView>
-      <LeaveGuard unsaved={form.unsaved && !saved} onSave={save} />
+      <LeaveGuard unsaved={form.unsaved} isSaved={isSaved} onSave={save} />
     </Page>
   );
 }

@@ -8,11 +8,19 @@ import { Button } from '../Button';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 
-export function LeaveGuard({ unsaved, onSave }: { unsaved: boolean; onSave(): void }): ReactElement {
+interface LeaveGuardProps {
+  unsaved: boolean;
+  /** True from the moment of saving, which is a render sooner than `unsaved` turns false. */
+  isSaved(): boolean;
+  onSave(): void;
+}
+
+export function LeaveGuard({ unsaved, isSaved, onSave }: LeaveGuardProps): ReactElement {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   const close = (): void => setLeaving(null);
   usePreventRemove(unsaved, ({ data }) => {
+    if (isSaved()) return navigation.dispatch(data.action);
     Keyboard.dismiss();
     setLeaving(data.action);
   });

@@ -28,8 +28,10 @@ export function SaveBar({ form, onSave }: { form: RulesForm; onSave(): void }): 
       >
         {status(form)}
       </Text>
-      {form.lastFill && <Button kind="link" label="Undo" onPress={form.lastFill.undo} />}
-      <Button kind="primary" label="Save" testID="save-rules" onPress={onSave} style={styles.save} />
+      <View style={styles.actions}>
+        {form.lastFill && <Button kind="link" label="Undo" onPress={form.lastFill.undo} />}
+        <Button kind="primary" label="Save" testID="save-rules" onPress={onSave} style={styles.save} />
+      </View>
     </View>
   );
 }
@@ -47,5 +49,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   status: { flexGrow: 1, flexBasis: SLOT_PT, paddingLeft: space.xs },
+  actions: { flexDirection: 'row', gap: space.sm },
   save: { minWidth: SLOT_PT },
 }));

@@ -1,34 +1,39 @@
 // Saves the form and leaves the editor, or leads the user to what blocks it.
-import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { router, useNavigation } from 'expo-router';
+import { useRef } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
+import type { Fault } from '../../core/category/editor/faults';
 import type { RulesForm } from '../../state/categories/useRulesForm';
 import { useShowToast } from '../../state/toast';
 import { useChangeRules } from '../../state/user/useRules';
 import { faultsPart } from './CategoryCard';
 import type { Reveal } from './useReveal';
 
-export function useSave(form: RulesForm, reveal: Reveal): { save(): Promise<void>; saved: boolean } {
+export function useSave(form: RulesForm, reveal: Reveal): { save(): Promise<void>; isSaved(): boolean } {
+  const navigation = useNavigation();
   const changeRules = useChangeRules();
   const showToast = useShowToast();
-  const [saved, setSaved] = useState(false);
+  // Not state, which would draw the editor once more on its way out.
+  const saved = useRef(false);
 
-  // After a render, so that the guard against leaving is off by then.
-  useEffect(() => {
-    if (!saved) return;
-    showToast({ message: 'Flight categories saved' });
-    if (router.canGoBack()) router.back();
-    else router.replace('/settings');
-  }, [saved, showToast]);
+  function leadTo({ category, message }: Fault): void {
+    form.leaveField();
+    reveal.show(category, faultsPart(category));
+    AccessibilityInfo.announceForAccessibility(`Not saved. ${category}: ${message}`);
+  }
 
   async function save(): Promise<void> {
     Keyboard.dismiss();
-    const fault = form.blockingFault;
-    if (!fault) return setSaved(await changeRules(() => form.rules));
-    form.leaveField();
-    reveal.show(fault.category, faultsPart(fault.category));
-    AccessibilityInfo.announceForAccessibility(`Not saved. ${fault.category}: ${fault.message}`);
+    if (form.blockingFault) return leadTo(form.blockingFault);
+    const written = await changeRules(() => form.rules);
+    // A double tap must not go back twice.
+    if (!written || saved.current) return;
+    saved.current = true;
+    showToast({ message: 'Flight categories saved' });
+    if (!navigation.isFocused()) return;
+    if (navigation.canGoBack()) navigation.goBack();
+    else router.replace('/settings');
   }
 
-  return { save, saved };
+  return { save, isSaved: () => saved.current };
 }
