@@ -8,7 +8,7 @@ import { limitOf, type Measure } from './limits';
 import { categoryAt, comparedVisibilitySm, rate } from './rate';
 import { type CategoryRules, type FlightCategory, RELATIONS } from './rules';
 
-export interface Explanation {
+interface Explanation {
   /** "IFR: ceiling 800 ft is below 1,000 ft" */
   cause: string;
   /** What was not reported, or is not vouched for as far as the user's limits. */

@@ -14,7 +14,7 @@ export const SWATCHES = {
   brown: '#93552B',
 } as const;
 
-export type SwatchName = keyof typeof SWATCHES;
+type SwatchName = keyof typeof SWATCHES;
 export type SwatchColor = (typeof SWATCHES)[SwatchName];
 
 /** No swatch is grey, so grey always means that there is nothing to rate. */

@@ -15,9 +15,9 @@ export interface Point {
 export type Box = Point & Size;
 
 /** From feet to y, and from statute miles to x. */
-export type Scales = Record<Measure, (value: number) => number>;
+type Scales = Record<Measure, (value: number) => number>;
 
-export interface Zone {
+interface Zone {
   category: FlightCategory;
   outline: Point[];
   /** Its border with the worse zones, or with the axes. */
@@ -26,7 +26,7 @@ export interface Zone {
   nameBox: Box | null;
 }
 
-export interface Tick {
+interface Tick {
   /** Infinity for the lane at the axis's end. */
   value: number;
   at: number;
