@@ -32,6 +32,8 @@ const SCHEMA = `
 
 export function toDatabaseFile(entries: readonly Entry[]): Buffer {
   const db = new Database(':memory:');
+  // The web build installs the file a page at a time, and each write is slow.
+  db.pragma('page_size = 32768');
   db.exec(SCHEMA);
   const addAirport = db.prepare(`INSERT INTO airport VALUES (
     :rank, :icao, :type, :lat, :lon, :stationCodes, :reportChance, :iata, :name, :city,

@@ -1,6 +1,6 @@
 // A Bloom filter of the pairs of letters in some words. A row can hold a query's words only if its signature
 // has all of the query's bits, and SQLite tests three integers several times as fast as it scans a text.
-export type Signature = [number, number, number];
+type Signature = [number, number, number];
 
 const BITS_PER_PART = 31;
 /** Knuth's multiplier, which spreads neighbouring values well apart. */
