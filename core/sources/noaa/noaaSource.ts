@@ -4,6 +4,7 @@ import type { ReportContext } from '../../reports/decode/context';
 import { decodeMetar } from '../../reports/decode/decodeMetar';
 import { decodeTaf } from '../../reports/decode/decodeTaf';
 import type { MetarReport, TafReport } from '../../reports/types';
+import { CLOCK_TOLERANCE_MS } from '../../time/clock';
 import {
   type Answer,
   MAX_CODES_PER_REQUEST,
@@ -19,10 +20,14 @@ export const NOAA_ORIGIN = 'https://aviationweather.gov';
 /** One malformed code makes NOAA refuse its whole batch. */
 const WELL_FORMED_CODE = /^[A-Z0-9]{4}$/;
 
-type Decode<Report> = (record: NoaaRecord, context: ReportContext) => Report;
+type Decode<Report> = (record: NoaaRecord, context: ReportContext) => Report | null;
 type ReadRecords = (body: Uint8Array) => NoaaRecord[];
 
-const toMetar: Decode<MetarReport> = ({ raw }, context) => decodeMetar(raw, context);
+const toMetar: Decode<MetarReport> = ({ raw }, context) => {
+  const metar = decodeMetar(raw, context);
+  // NOAA files a report dated far ahead under its time of receipt. When its date came, it would pass for new.
+  return metar.observedAt > context.referenceTime + CLOCK_TOLERANCE_MS ? null : metar;
+};
 
 const toTaf: Decode<TafReport> = ({ raw, remarks }, context) => {
   const taf = decodeTaf(raw, context);
@@ -52,7 +57,8 @@ export function createNoaaSource(options: NoaaOptions): WeatherSource {
       if (reports.length > 0) await delay(0);
       for (const record of records) {
         const context = { icao: record.station, referenceTime: record.time ?? fetchedAt, fetchedAt };
-        reports.push({ report: decode(record, context), position: record.position });
+        const report = decode(record, context);
+        if (report) reports.push({ report, position: record.position });
       }
     }
     return { reports, sourceTime };
