@@ -11,6 +11,7 @@ import { type Filed, upsertReports } from '../storage/cache/reports';
 import type { SqlDatabase } from '../storage/sql';
 import type { Store } from '../storage/store';
 import type { Clock } from '../time/clock';
+import { MINUTE_MS } from '../time/durations';
 import { fileReports } from './fileReports';
 
 export interface DownloadContext {
@@ -31,6 +32,9 @@ export const WHOLE_WORLD: WeatherSite = {
   lon: 0,
 };
 
+/** A longer download was held up by the phone sleeping, so the time on its answer is no longer the present. */
+const LONGEST_AWAKE_MS = MINUTE_MS;
+
 const codesOf = (sites: Sites): string[] => sites.flatMap(({ stationCodes }) => stationCodes);
 
 const byStationCode = (sites: Sites): Map<string, WeatherSite> =>
@@ -40,35 +44,38 @@ const storeTafs = (db: SqlDatabase, tafs: Filed<TafReport>[]): Promise<void> =>
   upsertReports(db, 'taf', tafs);
 
 export function createDownloads({ source, cache, airports, clock }: DownloadContext): Downloads {
-  function keep<Report extends MetarReport | TafReport>(
+  async function keep<Report extends MetarReport | TafReport>(
     subject: Subject,
     sites: Sites,
-    { reports, sourceTime }: Answer<Report>,
+    answer: Promise<Answer<Report>>,
     store: (db: SqlDatabase, reports: Filed<Report>[]) => Promise<void>,
-    sitesByCode = byStationCode(sites),
   ): Promise<void> {
-    const clockCheck = sourceTime === null ? null : clock.compareWith(sourceTime);
-    const askedAt = clock.now();
-    return cache.transaction(async (db) => {
-      await store(db, fileReports(reports, sitesByCode, askedAt));
+    const sentAt = Date.now();
+    const { reports, sourceTime } = await answer;
+    const tookMs = Date.now() - sentAt;
+    const clockCheck =
+      sourceTime === null || tookMs > LONGEST_AWAKE_MS ? null : clock.compareWith(sourceTime);
+    const now = clock.now();
+    const sitesByCode = sites.includes(WHOLE_WORLD)
+      ? await sitesByStationCode(
+          airports,
+          reports.map(({ report }) => report.icao),
+        )
+      : byStationCode(sites);
+    await cache.transaction(async (db) => {
+      await store(db, fileReports(reports, sitesByCode, now));
       await markAsked(
         db,
         subject,
         sites.map(({ icao }) => icao),
-        { askedAt },
+        { askedAt: now - tookMs },
       );
       if (clockCheck) await writeClockCheck(db, clockCheck);
     });
   }
 
-  async function worldMetars(): Promise<void> {
-    const answer = await source.getAllMetars();
-    const sitesByCode = await sitesByStationCode(
-      airports,
-      answer.reports.map(({ report }) => report.icao),
-    );
-    await keep('metar', [WHOLE_WORLD], answer, storeMetars, sitesByCode);
-  }
+  const getMetars = (sites: Sites): Promise<Answer<MetarReport>> =>
+    sites.includes(WHOLE_WORLD) ? source.getAllMetars() : source.getMetars(codesOf(sites));
 
   function listings<Kind extends keyof ListingKinds>(
     kind: Kind,
@@ -86,13 +93,10 @@ export function createDownloads({ source, cache, airports, clock }: DownloadCont
   }
 
   return {
-    metar: async (sites) =>
-      sites.includes(WHOLE_WORLD)
-        ? worldMetars()
-        : keep('metar', sites, await source.getMetars(codesOf(sites)), storeMetars),
-    taf: async (sites) => keep('taf', sites, await source.getTaf(...codesOf(sites)), storeTafs),
-    history: async (sites) =>
-      keep('history', sites, await source.getMetarHistory(codesOf(sites), HISTORY_HOURS), storeMetars),
+    metar: (sites) => keep('metar', sites, getMetars(sites), storeMetars),
+    taf: (sites) => keep('taf', sites, source.getTaf(...codesOf(sites)), storeTafs),
+    history: (sites) =>
+      keep('history', sites, source.getMetarHistory(codesOf(sites), HISTORY_HOURS), storeMetars),
     notams: listings('notams', (icao) => source.getNotams(icao)),
     movements: listings('movements', (icao) => source.getMovements(icao)),
   };

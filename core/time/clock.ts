@@ -22,8 +22,8 @@ export function createClock(storedCheck: ClockCheck | null): Clock {
     now() {
       const deviceTime = Date.now();
       // A device that now reads earlier than at the check has been set since, which voids the check.
-      if (!check || deviceTime < check.deviceTime - CLOCK_TOLERANCE_MS) return deviceTime;
-      const errorMs = check.deviceTime - check.sourceTime;
+      if (check && deviceTime < check.deviceTime - CLOCK_TOLERANCE_MS) check = null;
+      const errorMs = check ? check.deviceTime - check.sourceTime : 0;
       return Math.abs(errorMs) > CLOCK_TOLERANCE_MS ? deviceTime - errorMs : deviceTime;
     },
     compareWith: (sourceTime) => (check = { sourceTime, deviceTime: Date.now() }),

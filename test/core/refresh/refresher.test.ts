@@ -120,6 +120,15 @@ test.each([
   expect((await latestOf('KSFO')).report.category).toBe(category);
 });
 
+test('a report that was dated ahead when NOAA received it does not turn fresh when its time comes', async () => {
+  const { refresh, latestOf } = setUp();
+  await refresh('metar', [KSFO]);
+  const misdated = { icaoId: 'KSFO', rawOb: 'KSFO 101200Z 10SM CLR', obsTime: (NOW - 24 * HOUR_MS) / 1000 };
+  noaa.fault = () => ({ status: 200, body: JSON.stringify([misdated]) });
+  await refresh('history', [KSFO]);
+  expect((await latestOf('KSFO')).report.category).toBe('IFR');
+});
+
 test('a station that drops out of an answer keeps its cached report', async () => {
   const { refresh, latestOf } = setUp();
   await refresh('metar', [KSFO]);
@@ -140,6 +149,21 @@ test.each([-1, 1])(
     expect(createClock(await readClockCheck(cache)).now()).toBe(NOW);
   },
 );
+
+test('a phone that sleeps in the middle of a download wakes to true ages, and asks again', async () => {
+  const source = createNoaaSource({ origin: noaa.url, userAgent: 'test' });
+  const sleep = () => void vi.setSystemTime(NOW + 2 * HOUR_MS);
+  const { refresh, latestOf, clock } = setUp({
+    ...source,
+    getAllMetars: () => source.getAllMetars().finally(sleep),
+  });
+  await refresh('metar', [WHOLE_WORLD]);
+
+  expect(clock.now()).toBe(NOW + 2 * HOUR_MS);
+  expect(await latestOf('KSFO')).toMatchObject({ report: { category: 'IFR' }, askedAt: NOW });
+  await refresh('metar', [KSFO]);
+  expect(noaa.requests).toHaveLength(2);
+});
 
 test('the bulk file answers for every airport for five minutes', async () => {
   const { refresh, latestOf } = setUp();

@@ -49,4 +49,6 @@ test('a fast device clock that is then set right is not corrected twice', () => 
   const clock = createClock({ sourceTime: NOW, deviceTime: NOW + HOUR_MS });
   vi.setSystemTime(NOW + 10 * MINUTE_MS);
   expect(clock.now()).toBe(NOW + 10 * MINUTE_MS);
+  vi.setSystemTime(NOW + 2 * HOUR_MS);
+  expect(clock.now()).toBe(NOW + 2 * HOUR_MS);
 });
