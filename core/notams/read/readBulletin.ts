@@ -19,15 +19,15 @@ export function readBulletin(text: string): Bulletin {
   const unreadable: string[] = [];
   // Backwards, since a title is known by the NOTAM under it.
   for (const piece of splitBulletin(text).reverse()) {
-    const notice = readFaa(piece) ?? readIcao(piece, notices.at(-1)?.locations ?? []);
+    const nextPlaces = notices.at(-1)?.locations ?? [];
+    const notice = readFaa(piece, nextPlaces) ?? readIcao(piece, nextPlaces);
     if (notice) notices.push(notice);
     else
       unreadable.push(
         piece.text
           .slice(0, OPENING_LENGTH)
           .replace(/\n[^]*/, '')
-          .trim()
-          .toUpperCase(),
+          .trim(),
       );
   }
   return {

@@ -22,13 +22,14 @@ const START = new RegExp(
     // A selection that missed the exclamation mark.
     String.raw`^ *(?:FDC ${NUMBER} [A-Z\d]{3,4} (?:IAP|SID|STAR|ODP)|([A-Z\d]{3,4}) ${NUMBER} \1)\b`,
   ].join('|'),
-  'gim',
+  'gm',
 );
 
-const FOOTER = /\bCREATED:\s*\d{1,2}\s[A-Z]{3}\s\d{4}\s\d\d:\d\d/i;
+const FOOTER = /\bCREATED:\s*\d{1,2}\s[A-Z]{3}\s\d{4}\s\d\d:\d\d/;
 
 function tidy(bulletin: string): string {
   return bulletin
+    .toUpperCase()
     .replace(/[\u00AD\u200B-\u200F\u2060\uFEFF]/g, '')
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .split(/\r{0,2}\n|[\r\v\f\u0085\u2028\u2029]/)

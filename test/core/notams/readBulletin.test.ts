@@ -78,7 +78,8 @@ describe('the FAA format', () => {
   it.each([
     [' EXC\nHEL\n\nANY TITLE', 'AD AP CLSD EXC\nHEL'],
     ['\nEXC HEL\nCREATED: 01 Mar 2027 09:00:00', 'AD AP CLSD\nEXC HEL'],
-    ['\nANY TITLE', 'AD AP CLSD'],
+    ['\nEXC HEL', 'AD AP CLSD\nEXC HEL'],
+    ['.\nRUNWAY NOTAMS', 'AD AP CLSD'],
   ])('tells text from titles in %j after the period', (rest, text) => {
     expect(first(`!PDX 03/015 PDX AD AP CLSD 2703011400-2703012200${rest}`)?.text).toBe(text);
   });
