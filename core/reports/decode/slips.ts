@@ -35,18 +35,20 @@ const RESPELLINGS: Respelling[] = [
   [/TCU\/CB$|CB\/TCU$/, 'CB'],
   [/^((?:FEW|SCT|BKN|OVC)\d{3})(?:[A-Z]|\/{1,2})$/, '$1'],
   [/(\d{3})TC$/, '$1TCU'],
-  // Winds: 330/03KT, 34008G16K, 28007PS, 15012G21, VEB02KT, CALM.
+  // Winds: 330/03KT, 34008G16K, 28007PS, 15012G21, 1501221KT, VEB02KT, CALM.
   [/^(\d{3})\/(\d\d(?:G\d\d)?KT)$/, '$1$2'],
   [/^(\w{3}\d\d(?:G\d\d)?)(?:KT[A-Z]|K|T|TK)$/, '$1KT'],
   [/^(\w{3}\d\d(?:G\d\d)?)(?:MP|MS|PS)$/, '$1MPS'],
   [/KT(G\d\dKT)$/, '$1'],
   [/^(?:[0-3]\d0|VRB)(?!00)\d\d(?:G\d\d)?$/, '$&KT'],
+  [/^([0-3]\d0\d\d)([1-9]\dKT)$/, '$1G$2'],
   ...misspelt(['VRB'], '\\d\\d(?:G\\d\\d)?(?:KT|MPS)$'),
   [/^(?:CALM(?:KT)?|0{3,4}KT|00000)$/, '00000KT'],
   // A temperature stands without its garbled dew point.
   [/^(M?\d\d\/)(?:M?\d|\d{3}|[A-Z])$/, '$1'],
-  // Visibility with a digit too many or too few, and a window without its slash.
+  // Visibility with a digit too many or too few or as a choice of two, and a window without its slash.
   [/^99999$/, '9999'],
+  [/^9999\/(?=\d{4}$)/, ''],
   [/^\d[05]0$/, '0$&'],
   [/^(\d{4})-?(\d{4})$/, '$1/$2'],
   // Intensity in the words of local reports.
@@ -58,6 +60,8 @@ const RESPELLINGS: Respelling[] = [
 /** What can be kept of a group that is past mending: a layer, a gust, a thunderstorm, a change. */
 const REMNANTS: Respelling[] = [
   [/^(FEW|SCT|BKN|OVC|VV).*?(CB|TCU)?$/, '$1///$2'],
+  // SLP118 and QFE747 are pressures that have strayed from the remarks.
+  [/^(?!SLP|Q)[A-Z]{3}(?=[0-2]\d\d(?:CB|TCU)?$)/, '///'],
   [/^.*(\d\dG\d\d(?:KT|MPS))$/, '///$1'],
   [/^.*?([-+]?TS(?:RA|SN|G[RS])+)$/, '$1'],
   [/^FM(?:\d.*)?$/, 'BECMG'],

@@ -68,5 +68,12 @@ export function tafPeriods(sections: Section[], validity: Validity): TafPeriod[]
     timeline.push(next);
     filled.set(period, next);
   }
-  return written.map((period) => filled.get(period) ?? fillTemporary(period, timeline));
+
+  let writtenAhead: TafPeriod | undefined;
+  return written.map((period) => {
+    writtenAhead = filled.get(period) ?? writtenAhead;
+    // A window that closed before its TAF began has the wrong day, so its place in the text is the better guide.
+    if (writtenAhead && period.to < validity.validFrom) return inherit(period, writtenAhead);
+    return filled.get(period) ?? fillTemporary(period, timeline);
+  });
 }

@@ -19,8 +19,8 @@ function endOf(section: Section, from: number, validTo: number): number {
 
 function writtenTiming(section: Section, { validFrom, validTo }: Validity): Timing | null {
   const from = resolveForecastTime(section.from, validFrom);
-  // An FM from before the TAF began has the wrong day, and must not replace the opening weather.
-  if (from === null || (section.change === 'FM' && from < validFrom)) return null;
+  // An FM no later than the TAF's start has the wrong day, and must not replace the opening weather.
+  if (from === null || (section.change === 'FM' && from <= validFrom)) return null;
   return { section, change: section.change, from, to: endOf(section, from, validTo) };
 }
 

@@ -65,6 +65,12 @@ describe('what prevails', () => {
     ],
     ['does not count on a probable improvement', '9999 BKN008 PROB30 BECMG 1514/1516 CAVOK', [20], ['IFR']],
     [
+      'does not let an FM dated at the start of the TAF wipe out its opening weather',
+      '0800 FG VV002 FM151200 23005KT CAVOK',
+      [12],
+      ['LIFR'],
+    ],
+    [
       'does not count on an improvement dated before the TAF',
       '9999 BKN008 BECMG 1508/1510 CAVOK',
       [12, 40],

@@ -10,6 +10,7 @@ it.each([
   ['23018 G32KT', '23018G32KT'],
   ['23018G32', '23018G32KT'],
   ['23018KTG32KT', '23018G32KT'],
+  ['2301832KT', '23018G32KT'],
   ['23008K', '23008KT'],
   ['23004MS', '23004MPS'],
   ['VBR02KT', 'VRB02KT'],
@@ -18,6 +19,7 @@ it.each([
   ['1 1/2 SM', '1 1/2SM'],
   ['600 FG', '0600 FG'],
   ['99999', '9999'],
+  ['9999/6000', '6000'],
   ['3000-DZ', '3000 -DZ'],
   ['CAVOC', 'CAVOK'],
   ['-SN/BR', '-SN BR'],
@@ -58,7 +60,7 @@ it.each([
   expect(decode(slip)).toEqual(decode(meant));
 });
 
-it.each(['BKN06', 'BKN0060', 'OVC', 'OVC0X6'])(
+it.each(['BKN06', 'BKN0060', 'OVC', 'OVC0X6', 'BLM006', 'CIG006'])(
   'marks the rating as partial when %s hides the ceiling',
   (group) => {
     expect(rate(metar(`9999 FEW004 ${group} 07/06`), STANDARD_RULES)).toEqual({
@@ -67,3 +69,12 @@ it.each(['BKN06', 'BKN0060', 'OVC', 'OVC0X6'])(
     });
   },
 );
+
+it('fills in a change that is dated the day before from the weather written ahead of it', () => {
+  const { periods } = taf('23005KT 9999 FEW030 BECMG 1520/1522 BKN008 BECMG 1508/1510 27015KT');
+  expect(periods.map(({ category }) => category)).toEqual(['VFR', 'IFR', 'IFR']);
+});
+
+it("takes a polar station's grid wind for no change", () => {
+  expect(taf('23005KT 9999 FEW030 GRID05015G25KT').periods).toHaveLength(1);
+});

@@ -27,7 +27,7 @@ const READERS: [GroupReader, string][] = [
   [readWindSector, DIGITS],
   [readKilometres, `${DIGITS}MP`],
   [readColourState, 'BWGYAR'],
-  [readUnused, `${DIGITS}-+/AQRTWX`],
+  [readUnused, `${DIGITS}-+/AGQRTWX`],
 ];
 
 const READERS_BY_INITIAL: Record<string, GroupReader[]> = {};
