@@ -8,8 +8,10 @@ export type Fields<Item> = Record<keyof Item, 'plain' | 'flag' | 'json'>;
 export function insertRows<Item>(table: string, fields: Fields<Item>): string {
   const names = Object.keys(fields);
   const values = names.map((_, index) => `value ->> ${index}`);
+  // json_each would write out a row's text afresh for each column, which doubles the time.
+  const rows = '(WITH item AS MATERIALIZED (SELECT value FROM json_each(?)) SELECT value FROM item)';
   // Without a WHERE, SQLite would read a following ON CONFLICT as part of a join.
-  return `INSERT INTO ${table} (${names.join()}) SELECT ${values.join()} FROM json_each(?) WHERE true`;
+  return `INSERT INTO ${table} (${names.join()}) SELECT ${values.join()} FROM ${rows} WHERE true`;
 }
 
 export function toRows<Item>(items: readonly Item[], fields: Fields<Item>): string {
