@@ -1,4 +1,5 @@
 // The Dashboard: the user's favourite airports and their weather.
+import { router } from 'expo-router';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { MapTrifoldIcon } from 'phosphor-react-native/src/icons/MapTrifold';
 import { StarIcon } from 'phosphor-react-native/src/icons/Star';
@@ -8,7 +9,6 @@ import { useFeed } from '../../state/weather/useFeed';
 import { useMetars } from '../../state/weather/useLatest';
 import { Button } from '../Button';
 import { Page, PageScroll } from '../Page';
-import { openTab } from '../shell/tabs';
 import { ReadFailedCard, StateCard } from '../StateCard';
 import { useManualRefresh } from '../weather/useManualRefresh';
 import { FavouriteList } from './FavouriteList';
@@ -22,8 +22,13 @@ function NoFavourites(): ReactElement {
       title="No favourites yet"
       message="Star the airports that you fly from and to. Their weather waits for you here, offline too."
     >
-      <Button kind="primary" label="Search" icon={MagnifyingGlassIcon} onPress={() => openTab('/search')} />
-      <Button label="Map" icon={MapTrifoldIcon} onPress={() => openTab('/map')} />
+      <Button
+        kind="primary"
+        label="Search"
+        icon={MagnifyingGlassIcon}
+        onPress={() => router.navigate('/search')}
+      />
+      <Button label="Map" icon={MapTrifoldIcon} onPress={() => router.navigate('/map')} />
     </StateCard>
   );
 }

@@ -13,7 +13,7 @@ import { space } from '../../theme';
 import { Button } from '../Button';
 import { RowsCard } from '../Card';
 import { FactRow } from '../FactRow';
-import { openTab } from '../shell/tabs';
+import { returnToTab } from '../shell/tabs';
 import { ReadFailedCard } from '../StateCard';
 import { Text } from '../Text';
 import { FacilityList } from './FacilityList';
@@ -37,13 +37,13 @@ export function InfoTab({ airport }: { airport: Airport }): ReactElement {
         <Button
           label="Show on map"
           icon={MapTrifoldIcon}
-          onPress={() => openTab('/map', { lat, lon, zoom: MAP_ZOOM, airport: icao })}
+          onPress={() => returnToTab('/map', { lat, lon, zoom: MAP_ZOOM, airport: icao })}
           style={styles.link}
         />
         <Button
           label="Nearby"
           icon={NavigationArrowIcon}
-          onPress={() => openTab('/nearby', { from: icao })}
+          onPress={() => returnToTab('/nearby', { from: icao })}
           style={styles.link}
         />
       </View>

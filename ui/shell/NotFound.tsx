@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../Button';
 import { Page, PageScroll } from '../Page';
 import { StateCard } from '../StateCard';
-import { openTab } from './tabs';
+import { returnToTab } from './tabs';
 
 export function NotFound({ title = 'This link leads nowhere' }: { title?: string }): ReactElement {
   return (
@@ -15,7 +15,7 @@ export function NotFound({ title = 'This link leads nowhere' }: { title?: string
           title={title}
           message="Search finds any airport by its code, name or city."
         >
-          <Button kind="primary" label="Search airports" onPress={() => openTab('/search')} />
+          <Button kind="primary" label="Search airports" onPress={() => returnToTab('/search')} />
         </StateCard>
       </PageScroll>
     </Page>

@@ -1,5 +1,5 @@
 // The floating capsule of tabs. It stays over an airport's screens too, so that any tab is one tap away.
-import { usePathname } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { radius, size, space, themedStyles } from '../../theme';
@@ -9,7 +9,7 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { useTabBarEdges } from '../usePageMargins';
 import { FloatingSurface } from './FloatingSurface';
-import { openTab, TABS } from './tabs';
+import { returnToTab, TABS } from './tabs';
 import { useCurrentTab } from './useCurrentTab';
 
 /** A form, with its own bar for saving. */
@@ -19,7 +19,8 @@ export function TabBar(): ReactElement | null {
   const styles = useStyles();
   const current = useCurrentTab();
   const { lower } = useTabBarEdges();
-  if (usePathname() === EDITOR_PATH) return null;
+  const pathname = usePathname();
+  if (pathname === EDITOR_PATH) return null;
   return (
     <View style={[styles.dock, { bottom: lower }]}>
       <FloatingSurface role="tablist" aria-label="Sections" style={styles.capsule}>
@@ -33,7 +34,8 @@ export function TabBar(): ReactElement | null {
               aria-selected={selected}
               onPress={() => {
                 selectionTick();
-                openTab(path);
+                if (pathname !== current) returnToTab(path);
+                else if (!selected) router.navigate(path);
               }}
               style={[styles.tab, selected && styles.selected]}
             >

@@ -16,8 +16,7 @@ export const TABS = [
 
 export type TabPath = (typeof TABS)[number]['path'];
 
-/** Closes the screens above the tabs, where navigating would stack a second set of tabs on them. */
-export function openTab(pathname: TabPath, params?: Record<string, string | number>): void {
-  if (router.canDismiss()) router.dismissAll();
-  router.navigate({ pathname, params });
+/** From a screen above the tabs, where navigating would stack a second set of tabs on it. */
+export function returnToTab(pathname: TabPath, params?: Record<string, string | number>): void {
+  router.dismissTo({ pathname, params });
 }
