@@ -19,8 +19,9 @@ export async function isDamaged(db: SqlDatabase): Promise<boolean> {
   try {
     const [row] = await db.all<{ quick_check: string }>('PRAGMA quick_check(1)');
     return row?.quick_check !== 'ok';
-  } catch (error) {
-    return tellsOfDamage(error);
+  } catch {
+    // A failed query can lose SQLite's reason when expo-sqlite finalises it. exec passes the reason on.
+    return db.exec('PRAGMA quick_check(1)').then(() => false, tellsOfDamage);
   }
 }
 

@@ -41,6 +41,7 @@ const forced = new Set<string>();
 async function refreshScreen(queryClient: QueryClient): Promise<void> {
   const showing = { queryKey: ['refresh'], type: 'active' } as const;
   for (const { queryHash } of queryClient.getQueryCache().findAll(showing)) forced.add(queryHash);
+  void queryClient.refetchQueries({ type: 'active', predicate: ({ state }) => state.status === 'error' });
   await queryClient.refetchQueries(showing);
 }
 
