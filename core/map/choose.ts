@@ -6,7 +6,7 @@ import { areaOf, widened, within } from './area';
 import { filtersTypes, filtersWeather, type MapFilter, matchesWeather } from './filter';
 import { gravityOf, type MapWeather } from './outlook';
 import { MAX_MARKERS, OVERSCAN_POINTS, type Plan } from './plan';
-import { LIKELY_PERCENT, type MapSite } from './sites';
+import type { MapSite } from './sites';
 import { clearOf, REACH_IN_SPACINGS, thin } from './thin';
 import type { Viewport } from './types';
 
@@ -64,9 +64,9 @@ const SIZE_SCORES: Record<AirportType, number> = {
  * An airport that is likely to report counts as VFR until it has, so that most answers move no marker.
  */
 function reportingFirst(sites: readonly MapSite[], weather: MapWeather): MapSite[] {
-  return byScore(sites, ({ icao, type, reportChance }) => {
-    const { verdict, reporting = reportChance >= LIKELY_PERCENT } = weather.outlookOf(icao);
-    return reporting ? SIZE_SCORES[type] + (SEVERITY[verdict.category] || SEVERITY.VFR) : 0;
+  return byScore(sites, (site) => {
+    const { verdict, reporting = weather.expects(site) } = weather.outlookOf(site.icao);
+    return reporting ? SIZE_SCORES[site.type] + (SEVERITY[verdict.category] || SEVERITY.VFR) : 0;
   });
 }
 

@@ -1,4 +1,5 @@
 // A first view of a country: where most of its airports are, without its far islands.
+import { clamp } from 'es-toolkit';
 import type { Position } from '../geo/greatCircle';
 import { selectJson } from '../storage/records';
 import type { SqlDatabase } from '../storage/sql';
@@ -8,6 +9,8 @@ import type { Camera } from './types';
 
 const LEADING_AIRPORTS = 60;
 const OUTLYING_SHARE = 0.1;
+/** Brings back the nearer of the outliers. */
+const ZOOM_OUT = 0.5;
 
 /** The least, the middle and the greatest of the values that are not outliers. */
 function core(values: number[]): number[] {
@@ -32,5 +35,5 @@ export async function countryCamera(db: SqlDatabase, country: string | null, fra
     lons.map((lon, index) => ({ lon, lat: lats[index]! })),
     frame,
   );
-  return { ...camera, zoom: Math.min(camera.zoom, LOCAL_ZOOM) };
+  return { ...camera, zoom: clamp(camera.zoom - ZOOM_OUT, 0, LOCAL_ZOOM) };
 }

@@ -6,6 +6,7 @@ import { type Forecast, forecastAt } from '../reports/forecast';
 import { type Hazard, hazardsOf } from '../reports/hazards';
 import type { Sky, Visibility } from '../reports/types';
 import type { Format } from '../units/format';
+import { LIKELY_PERCENT, type MapSite, TAF_TYPES } from './sites';
 import { type LeanMetar, type LeanTaf, type StoredWeather, withPeriods } from './storedWeather';
 
 export interface Outlook {
@@ -21,6 +22,8 @@ export interface Outlook {
 
 export interface MapWeather {
   outlookOf(icao: string): Outlook;
+  /** Whether an airport is likely to have this kind of report: a guess, for before the source has answered. */
+  expects(site: MapSite): boolean;
 }
 
 export interface Moment {
@@ -103,6 +106,8 @@ export function createMapWeather(reads: readonly StoredWeather[], moment: Moment
   }
 
   return {
+    expects: ({ type, reportChance }) =>
+      reportChance >= LIKELY_PERCENT && (kind === 'metar' || type in TAF_TYPES),
     outlookOf(icao) {
       let outlook = outlooks.get(icao);
       if (!outlook) outlooks.set(icao, (outlook = look(icao)));

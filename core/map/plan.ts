@@ -29,8 +29,6 @@ const JOINS_AT: Record<AirportType, { likely: number; all: number }> = {
 /** Below this zoom, a hunt for weather starts from the reports, which are far fewer than the airports. */
 const WIDE_BELOW_ZOOM = 7;
 
-const EVERYWHERE: Area = { west: 0, east: 1, north: 0, south: 1 };
-
 export interface Plan {
   /** In world units. */
   spacing: number;
@@ -64,19 +62,18 @@ export function planView(viewport: Viewport, filter: MapFilter): Plan {
   const level = Math.max(0, Math.floor((viewport.zoom + ZOOM_TOLERANCE) * 2) / 2);
   const spacing = spacingPoints(viewport) / worldPoints(level);
   const asked = snapped(areaOf(viewport, OVERSCAN_POINTS), SNAP_POINTS / worldPoints(level));
-  // One spacing more than the reach, for the cells that the area's sides cut through.
-  const near = widened(asked, (REACH_IN_SPACINGS + 1) * spacing);
+  const near = widened(asked, REACH_IN_SPACINGS * spacing);
   const everyAirport = { area: near, admission: admitAll(types) };
 
   if (huntsWeather(filter))
     return { spacing, asked, pool: level < WIDE_BELOW_ZOOM ? 'reporting' : everyAirport, moreOnZoom: false };
   const moreOnZoom = types.some((type) => level < JOINS_AT[type].all);
   // The large airports are few enough to read once, after which a pan reads nothing.
-  const area = level < JOINS_AT.medium.likely ? EVERYWHERE : near;
-  // Without large airports low zoom would be empty, so the chosen types take their place.
+  const area = level < JOINS_AT.medium.likely ? null : near;
+  // Without large airports low zoom would be empty, so the chosen types take their place. The extra margin keeps cells whole.
   const pool =
     moreOnZoom && !types.includes('large')
-      ? { ...everyAirport, onePerCell: spacing }
+      ? { ...everyAirport, area: widened(near, spacing), onePerCell: spacing }
       : { area, admission: admissionAt(level, types) };
   return { spacing, asked, pool, moreOnZoom };
 }

@@ -1,7 +1,7 @@
 // Reads the airports that compete for a marker, with what the cache has of their weather.
 import type { SqlDatabase } from '../storage/sql';
 import type { Plan } from './plan';
-import { type Admission, type MapSite, sitesAnywhere, sitesIn } from './sites';
+import { type Admission, type MapSite, sitesAnywhere, sitesIn, TAF_TYPES } from './sites';
 import { airportsWithReports, readStoredWeather, type ReportKind, type StoredWeather } from './storedWeather';
 
 export interface Pool {
@@ -11,8 +11,8 @@ export interface Pool {
   stored: StoredWeather | null;
 }
 
-/** The source has no bulk file of TAFs, so those are asked of the types that hold over nine in ten of them. */
-const ASKED_ONE_BY_ONE: Record<ReportKind, Admission> = { metar: {}, taf: { large: 0, medium: 0 } };
+/** The source has no bulk file of TAFs, so the airports that are likely to have one join the pool to be asked. */
+const ASKED_ONE_BY_ONE: Record<ReportKind, Admission> = { metar: {}, taf: TAF_TYPES };
 
 export async function readPool(
   { airports, cache }: { airports: SqlDatabase; cache: SqlDatabase },

@@ -16,9 +16,13 @@ export const LIKELY_PERCENT = 50;
 /** For each type that is wanted, the least `reportChance` that an airport of it needs. */
 export type Admission = Partial<Record<AirportType, number>>;
 
+/** The types that hold over nine in ten of the world's TAFs. */
+export const TAF_TYPES: Admission = { large: 0, medium: 0 };
+
 export interface SiteQuery {
   admission: Admission;
-  area: Area;
+  /** Null is the whole world. */
+  area: Area | null;
   /** Leaves only the best airport in each square of this size in world units, where thousands would compete. */
   onePerCell?: number;
 }
@@ -80,6 +84,7 @@ function admitted(admission: Admission): Condition {
 
 function admittedIn({ admission, area }: SiteQuery): Condition {
   const [isAdmitted, params] = admitted(admission);
+  if (!area) return [isAdmitted, params];
   // Airports beyond the projection's edge are drawn on it.
   const lats = [area.south >= 1 ? -90 : latAt(area.south), area.north <= 0 ? 90 : latAt(area.north)];
   const lons = [area.west, area.east].map((x) => lonAt(x - Math.floor(area.west)));

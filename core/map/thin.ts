@@ -1,11 +1,12 @@
 // Keeps markers apart. Whether a point is kept depends only on the points within reach of it, never on a view's edges.
+import { uniqBy } from 'es-toolkit';
 import type { WorldPoint } from './area';
 
 /** Each round fills gaps that the last one left. More rounds would pack a little tighter, and reach further. */
 const ROUNDS = 3;
 
 /** Points more than this many spacings apart have no say in whether each other is kept. */
-export const REACH_IN_SPACINGS = 2 * ROUNDS - 1;
+export const REACH_IN_SPACINGS = 2 * ROUNDS;
 
 interface Grid {
   add(point: WorldPoint): void;
@@ -32,7 +33,7 @@ function createGrid(spacing: number): Grid {
     return false;
   }
 
-  // `| 0` is several times quicker than Math.floor without a JIT compiler.
+  // `| 0` rounds down without a call, which counts where there is no JIT compiler.
   return {
     add(point) {
       const key = ((point.y * side) | 0) * side + (((point.x * side) | 0) % side);
@@ -77,10 +78,16 @@ function leaders<Point extends WorldPoint>(ranked: readonly Point[], spacing: nu
   });
 }
 
+/** The first point in each square of half a spacing, which cheaply cuts a crowd of thousands to hundreds. */
+function onePerSquare<Point extends WorldPoint>(ranked: readonly Point[], spacing: number): Point[] {
+  const side = Math.ceil(2 / spacing);
+  return uniqBy(ranked, ({ x, y }) => ((y * side) | 0) * side + (((x * side) | 0) % side));
+}
+
 /** Points at least `spacing` world units apart, favouring the earlier ones. */
 export function thin<Point extends WorldPoint>(ranked: readonly Point[], spacing: number): Point[] {
-  const rounds = [leaders(ranked, spacing)];
-  let open = ranked;
+  let open: readonly Point[] = onePerSquare(ranked, spacing);
+  const rounds = [leaders(open, spacing)];
   while (rounds.length < ROUNDS) {
     open = clearOf(rounds.at(-1)!, open, spacing);
     rounds.push(leaders(open, spacing));

@@ -2,7 +2,6 @@
 import { maxBy } from 'es-toolkit';
 import { gapVerdict, type Verdict } from '../category/verdict';
 import { gravityOf, isUnanswered, type MapWeather } from '../map/outlook';
-import { LIKELY_PERCENT } from '../map/sites';
 import { counted, type Coverage, type Statement } from '../map/tally';
 import type { Passing } from './corridor';
 import type { Route } from './planRoute';
@@ -19,21 +18,33 @@ export interface Briefing {
 function listedPassings({ passings, waypoints }: Route, weather: MapWeather): Passing[] {
   return passings.filter(({ site }) => {
     const { verdict, hasReport } = weather.outlookOf(site.icao);
-    const reports = isUnanswered(verdict) ? site.reportChance >= LIKELY_PERCENT : hasReport;
+    const reports = isUnanswered(verdict) ? weather.expects(site) : hasReport;
     return reports || waypoints.some(({ icao }) => icao === site.icao);
   });
 }
 
-function heading(worst: Verdict | undefined, coverage: Coverage): Pick<Briefing, 'worst' | 'headline'> {
-  if (coverage === 'complete')
-    return worst
-      ? { worst, headline: 'Worst on the way' }
-      : { worst: gapVerdict('unrated'), headline: 'No weather known on the way' };
-  // Poor weather is worth telling at once. Good weather is not, while worse may be missing.
-  if (worst && worst.category !== 'VFR') return { worst, headline: 'Worst known, and there may be worse' };
-  return coverage === 'loading'
-    ? { worst: gapVerdict('loading'), headline: 'Checking the weather on the way…' }
-    : { worst: gapVerdict('notLoaded'), headline: 'Could not check the whole way' };
+/** `worstAt` holds the airports with the worst category, in flying order. */
+function heading(
+  worst: Verdict | undefined,
+  worstAt: string[],
+  coverage: Coverage,
+): Pick<Briefing, 'worst' | 'headline'> {
+  if (worst && worst.category !== 'VFR') {
+    const where = worstAt.length > 2 ? `${worstAt[0]} and ${worstAt.length - 1} more` : worstAt.join(' and ');
+    // Poor weather is worth telling at once. Good weather is not, while worse may be missing.
+    return {
+      worst,
+      headline:
+        coverage === 'complete' ? `Worst on the way, at ${where}` : 'Worst known, and there may be worse',
+    };
+  }
+  if (coverage === 'loading')
+    return { worst: gapVerdict('loading'), headline: 'Checking the weather on the way…' };
+  if (coverage === 'failed')
+    return { worst: gapVerdict('notLoaded'), headline: 'Could not check the whole way' };
+  return worst
+    ? { worst, headline: 'Worst on the way' }
+    : { worst: gapVerdict('unrated'), headline: 'No weather known on the way' };
 }
 
 export function briefRoute(route: Route, weather: MapWeather, failed: boolean): Briefing {
@@ -46,10 +57,14 @@ export function briefRoute(route: Route, weather: MapWeather, failed: boolean): 
     unknown: listed.length - rated.length,
     'with hazards': outlooks.filter(({ hazards }) => hazards.length > 0).length,
   }).flatMap(([word, count]) => (count > 0 ? `${count} ${word}` : []));
+  const worst = maxBy(rated, gravityOf)?.verdict;
+  const worstAt = listed.flatMap(({ site }, index) =>
+    outlooks[index]!.verdict.category === worst?.category ? site.icao : [],
+  );
   const waiting = route.passings.some(({ site }) => isUnanswered(weather.outlookOf(site.icao).verdict));
   return {
     listed,
-    ...heading(maxBy(rated, gravityOf)?.verdict, failed ? 'failed' : waiting ? 'loading' : 'complete'),
+    ...heading(worst, worstAt, failed ? 'failed' : waiting ? 'loading' : 'complete'),
     count: {
       text: [
         counted(listed.length, 'airport'),

@@ -11,7 +11,7 @@ import { useRuntime } from '../runtime';
 import type { Scene } from './useScene';
 
 export function useTally({ view, filter, drawn, coverage, step }: Scene): Statement | null {
-  const { airports } = useRuntime();
+  const { airports, services } = useRuntime();
   const byWeather = filtersWeather(filter);
   // The pool holds only what this zoom could draw, so a filter by type alone is counted in the database.
   const { data: ofTypes } = useQuery({
@@ -24,8 +24,10 @@ export function useTally({ view, filter, drawn, coverage, step }: Scene): Statem
   const tally = useMemo(() => view && tallyView(view, drawn), [view, drawn]);
   const matches = byWeather ? tally?.matches : ofTypes;
   if (!tally || view?.filter !== filter || matches === undefined) return null;
+  // Without a map there is only the list, which holds every match.
+  const shown = services.MapView ? tally.shown : tally.matches;
   return describeTally(
-    { ...tally, matches, byZoom: byWeather && view.plan.moreOnZoom },
+    { ...tally, shown, matches, byZoom: byWeather && view.plan.moreOnZoom },
     coverage,
     step === 0 ? 'report' : 'forecast',
   );

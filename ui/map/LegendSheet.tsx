@@ -76,6 +76,10 @@ function Legend({ onLeave }: { onLeave(): void }): ReactElement {
           ))}
         </Card>
       </Section>
+      <Text variant="small" style={styles.note}>
+        Zoom in for more airports. Where those of one size crowd, the map shows the one with the worst
+        weather.
+      </Text>
       <Button label="Edit categories" icon={SlidersHorizontalIcon} onPress={edit} />
     </>
   );
@@ -91,6 +95,7 @@ export function LegendSheet({ visible, onClose }: { visible: boolean; onClose():
 
 const styles = StyleSheet.create({
   entry: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  note: { paddingHorizontal: space.sm },
   words: { flexShrink: 1 },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   half: { minWidth: '46%', maxWidth: '100%' },

@@ -56,8 +56,9 @@ test('the map moves to uncover an airport under the callout, and for no other', 
 });
 
 test.each([
-  ['US', 'KDEN', 2.5],
-  ['DE', 'EDDF', 4.5],
+  ['US', 'KDEN', 2],
+  ['GB', 'EGSS', 4.5],
+  ['DE', 'EDDF', 4],
   ['FJ', 'NFNA', 5],
   ['SG', 'WSSS', 7],
 ])('%s opens on its mainland', async (country, code, leastZoom) => {

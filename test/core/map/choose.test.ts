@@ -93,3 +93,13 @@ test('the list and the count take in the airports that thinning hides, and none 
   const filtered = viewOf({ ...given, filter: ONLY_POOR });
   expect(tallyView(filtered, chooseSites(filtered))).toEqual({ shown: 1, matches: 2, rated: 3 });
 });
+
+test('within a category, the list starts with the thickest weather', () => {
+  const answers = {
+    HUBB: '24010KT 9999 OVC004',
+    NEXT: '00000KT 0050 FG VV001',
+    STRP: LIFR,
+    FARR: '24010KT CAVOK',
+  };
+  expect(codes(listView(viewOf({ pool, answers })))).toEqual(['NEXT', 'STRP', 'HUBB', 'FARR']);
+});

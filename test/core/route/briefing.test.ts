@@ -27,7 +27,7 @@ test('a fine route says so, and leaves out the fields that do not report', () =>
 
 test('the worst counts even when stale, and a silent destination is unknown', () => {
   expect(brief({ FROM: MVFR, AWOS: observed(VFR, 4), FARM: observed(IFR, 2), DEST: null })).toEqual([
-    'Worst on the way: IFR, stale',
+    'Worst on the way, at FARM: IFR, stale',
     '4 airports · 1 stale · 2 unknown',
     'FROM AWOS FARM DEST',
   ]);

@@ -14,9 +14,6 @@ import { CategoryStrip } from '../../weather/CategoryStrip';
 import { HazardTags } from '../../weather/Hazards';
 import { CalloutCard, type CalloutProps } from './CalloutCard';
 
-/** A TAF can run to a dozen lines. The airport's own screen has them all. */
-const RAW_LINES = 3;
-
 export function ForecastCallout({
   time,
   now,
@@ -47,9 +44,7 @@ export function ForecastCallout({
             variant="control"
             tone="muted"
           >{`Issued ${format.time(taf.issuedAt, now)} · ${formatAge(taf.issuedAt, now)}`}</Text>
-          <Text variant="raw" numberOfLines={RAW_LINES}>
-            {taf.raw}
-          </Text>
+          <Text variant="raw">{taf.raw}</Text>
         </>
       )}
     </CalloutCard>
