@@ -1,5 +1,5 @@
 // The map tab: the map itself, a row of tools over its top, and one panel over its bottom.
-import { type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { LOCAL_ZOOM } from '../../core/map/camera';
 import { linkedCamera } from '../../core/map/link';
@@ -22,6 +22,7 @@ import { Toolbar } from './Toolbar';
 import { useFraming } from './useFraming';
 import { useMapControls } from './useMapControls';
 import { useMapLayout } from './useMapLayout';
+import { useSettledStep } from './useSettledStep';
 
 const NO_LINE: never[] = [];
 const FORECAST_BORDER_POINTS = 4;
@@ -38,8 +39,7 @@ export function MapScreen(): ReactElement {
   );
   const [controls, change] = useMapControls(MapView ? null : 'list');
   const { filter, route, selected, step, panel, sheet } = controls;
-  // Deferred, so that the scrubber's thumb never waits for the markers.
-  const scene = useScene({ viewport, filter, route, selected, step: useDeferredValue(step ?? 0) });
+  const scene = useScene({ viewport, filter, route, selected, step: useSettledStep(step ?? 0) });
 
   useFraming({ frame, route, selected, heading, moveTo });
   useFollowLink(link, (followed, airport) => {
