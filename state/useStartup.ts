@@ -1,4 +1,5 @@
 // Starts the runtime and loads what the first screen cannot be drawn without.
+import { memoize } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 import { followDevice } from './device';
 import { createRuntime, type Runtime } from './runtime';
@@ -11,6 +12,12 @@ import { SETTINGS } from './user/useSettings';
 export type Startup =
   { state: 'starting' } | { state: 'failed'; retry(): void } | { state: 'ready'; runtime: Runtime };
 
+/**
+ * Android mounts the app anew within one process, as when the text size changes. expo-sqlite would give a second
+ * runtime the first one's connections, and destroy them when the first is collected.
+ */
+const runtimeOf = memoize(createRuntime);
+
 async function loadPreferences(runtime: Runtime): Promise<Runtime> {
   const { queryClient } = runtime;
   void queryClient.prefetchQuery(userValueQuery(FAVOURITES, runtime));
@@ -22,19 +29,20 @@ async function loadPreferences(runtime: Runtime): Promise<Runtime> {
 }
 
 export function useStartup(services: Services): Startup {
-  const [created] = useState(() => createRuntime(services));
   const [startup, setStartup] = useState<Startup>({ state: 'starting' });
 
   useEffect(() => followDevice(), []);
   useEffect(() => {
     function attempt(): void {
-      created.then(loadPreferences).then(
-        (runtime) => setStartup({ state: 'ready', runtime }),
-        () => setStartup({ state: 'failed', retry: attempt }),
-      );
+      runtimeOf(services)
+        .then(loadPreferences)
+        .then(
+          (runtime) => setStartup({ state: 'ready', runtime }),
+          () => setStartup({ state: 'failed', retry: attempt }),
+        );
     }
     attempt();
-  }, [created]);
+  }, [services]);
 
   return startup;
 }
