@@ -1,4 +1,5 @@
 // Whether the user has yet to hear that their stored data could not be read.
+import { useState } from 'react';
 import { hasUntoldLoss, markLossTold } from '../../core/storage/user/userStore';
 import { useChangeUserValue, type UserValue, useUserValue } from './userValue';
 
@@ -10,5 +11,14 @@ const UNTOLD_LOSS: UserValue<boolean> = {
 
 export function useUntoldLoss(): { untold: boolean; acknowledge(): void } {
   const change = useChangeUserValue(UNTOLD_LOSS);
-  return { untold: useUserValue(UNTOLD_LOSS).data ?? false, acknowledge: () => void change(() => false) };
+  const stored = useUserValue(UNTOLD_LOSS).data ?? false;
+  // The notice covers the app, so it closes even when a full disk cannot record that.
+  const [told, setTold] = useState(false);
+  return {
+    untold: stored && !told,
+    acknowledge() {
+      setTold(true);
+      void change(() => false);
+    },
+  };
 }

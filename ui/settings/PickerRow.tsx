@@ -27,14 +27,18 @@ export function PickerRow({ setting, label, icon, names }: PickerRowProps): Reac
   // The picker reverts a choice that is not its value by the very next render, which is sooner than a query updates.
   const [saving, setSaving] = useState<Choice | null>(null);
   const value = saving ?? saved;
+  // A failed save starts the picker afresh, closed: iOS's would cover the message.
+  const [failedSaves, setFailedSaves] = useState(0);
   const choices = SETTING_CHOICES[setting];
   const nameOf = (choice: Choice): string => names?.[choice] ?? String(choice);
 
-  function choose(choice: Choice | undefined): void {
+  async function choose(choice: Choice | undefined): Promise<void> {
     if (choice === undefined || choice === value) return;
     selectionTick();
     setSaving(choice);
-    void change((settings) => ({ ...settings, [setting]: choice })).then(() => setSaving(null));
+    const written = await change((settings) => ({ ...settings, [setting]: choice }));
+    setSaving(null);
+    if (!written) setFailedSaves((count) => count + 1);
   }
 
   return (
@@ -49,6 +53,7 @@ export function PickerRow({ setting, label, icon, names }: PickerRowProps): Reac
       </View>
       <View style={StyleSheet.absoluteFill}>
         <PickerSelect
+          key={failedSaves}
           value={value}
           items={choices.map((choice) => ({ value: choice, label: nameOf(choice) }))}
           onValueChange={(_, index) => choose(choices[index])}
@@ -57,7 +62,8 @@ export function PickerRow({ setting, label, icon, names }: PickerRowProps): Reac
           fixAndroidTouchableBug
           touchableWrapperProps={{
             style: styles.fill,
-            role: 'button',
+            // TouchableOpacity does not pass `role` on.
+            accessibilityRole: 'button',
             accessibilityLabel: `${label}, ${nameOf(value)}`,
           }}
           pickerProps={{ accessibilityLabel: label, prompt: label }}
@@ -65,6 +71,9 @@ export function PickerRow({ setting, label, icon, names }: PickerRowProps): Reac
             viewContainer: styles.fill,
             headlessAndroidContainer: styles.fill,
             inputWeb: styles.unseen,
+            // iOS's bar has arrows for moving between fields, which lead nowhere here.
+            chevronContainer: { display: 'none' },
+            modalViewMiddle: { justifyContent: 'flex-end' },
           }}
         >
           <View />

@@ -1,6 +1,6 @@
 // Shows the latest toast above the tab bar, and reads it out.
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { SECOND_MS } from '../../core/time/durations';
 import { type Toast, ToastContext } from '../../state/toast';
 import { AppearanceContext, radius, shadow, size, space, themedStyles, useAppearance } from '../../theme';
@@ -40,6 +40,8 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
 
   useEffect(() => {
     if (!toast) return;
+    // A keyboard would cover it.
+    Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(() => setToast(null), toast.action ? SHOW_WITH_ACTION_MS : SHOW_MS);
     return () => clearTimeout(timer);
