@@ -40,7 +40,8 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    'expo-router',
+    // The sitemap is a page for developers, which a link could open.
+    ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
       {
