@@ -1,50 +1,42 @@
 // Mounts a newly installed app at a route, on real SQLite files, the list map and the fixed reports.
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { afterEach, jest } from '@jest/globals';
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { jest } from '@jest/globals';
 import { act, renderRouter } from 'expo-router/testing-library';
 import type { Services } from '../../../state/services';
 import { AppProviders } from '../../../ui/shell/AppProviders';
 import { fixedReports } from '../../stand-ins/fixedReports';
 import { ListMap } from '../../stand-ins/ListMap';
-import { createNodeDatabases } from '../../stand-ins/nodeDatabases';
 import { createStandInWeather } from '../../stand-ins/standInWeather';
 import { type DevicePlace, placeDevice } from './deviceLocation';
+import { createDisk } from './disk';
 
 // The router's test library swaps in a Reanimated that lacks hooks which the lists use. The real one runs here.
 jest.dontMock('react-native-reanimated');
 
-let uninstall = async () => {};
-afterEach(() => uninstall());
-
-function install() {
-  const folder = mkdtempSync(join(tmpdir(), 'ceilo-native-'));
-  const databases = createNodeDatabases(folder);
-  const opened = jest.spyOn(databases, 'open').mock.results;
-  uninstall = async () => {
-    for (const { value } of opened) await (await value).close();
-    rmSync(folder, { recursive: true, force: true });
-    await AsyncStorage.clear();
-  };
-  return databases;
-}
+export const BAY_AREA_MAP = '/map?lat=37.6&lon=-122.3&zoom=9';
 
 type Setup = Partial<Services> & { location?: DevicePlace };
 
-export async function openApp(route: string, { location = 'denied', ...overrides }: Setup = {}) {
-  placeDevice(location);
-  const services: Services = {
-    weather: createStandInWeather(fixedReports),
-    MapView: ListMap,
-    databases: install(),
-    openSystemSettings: async () => {},
-    ...overrides,
-  };
+/** With no route, the router asks the system for the link that launched the app. */
+export async function mountApp(route: string | null, services: Services) {
   renderRouter('app', {
     initialUrl: route,
     wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
   });
   await act(() => jest.advanceTimersByTimeAsync(0));
+}
+
+export async function openApp(
+  route: string | null,
+  { location = 'denied', databases = createDisk().databases, ...overrides }: Setup = {},
+) {
+  placeDevice(location);
+  const services: Services = {
+    weather: createStandInWeather(fixedReports),
+    MapView: ListMap,
+    databases,
+    openSystemSettings: async () => {},
+    ...overrides,
+  };
+  await mountApp(route, services);
+  return services;
 }

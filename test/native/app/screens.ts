@@ -1,23 +1,14 @@
-// Every screen, through the phone's own components. One file, as each file loads the whole app anew.
+// Every screen, through the phone's own components.
 import { describe, expect, jest, test } from '@jest/globals';
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { HOUR_MS } from '../../core/time/durations';
-import { fixedReports } from '../stand-ins/fixedReports';
-import { timeGroup } from '../stand-ins/reportTimes';
-import { createStandInWeather } from '../stand-ins/standInWeather';
-import { openApp } from './support/openApp';
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { HOUR_MS } from '../../../core/time/durations';
+import { fixedReports } from '../../stand-ins/fixedReports';
+import { timeGroup } from '../../stand-ins/reportTimes';
+import { createStandInWeather } from '../../stand-ins/standInWeather';
+import { BAY_AREA_MAP, openApp } from '../support/openApp';
+import { expectIn, expectText, press, pressId, type } from '../support/user';
 
-const BAY_AREA_MAP = '/map?lat=37.6&lon=-122.3&zoom=9';
 const AT_KSFO = { latitude: 37.62, longitude: -122.38 };
-
-const press = async (role: string, name: string | RegExp) =>
-  fireEventAsync.press(await screen.findByRole(role, { name }));
-const pressId = async (testID: string) => fireEventAsync.press(await screen.findByTestId(testID));
-const type = async (testID: string, text: string) =>
-  fireEventAsync.changeText(await screen.findByTestId(testID), text);
-const expectText = async (text: string | RegExp) => expect(await screen.findByText(text)).toBeOnTheScreen();
-const expectIn = (testID: string, text: string | RegExp) =>
-  waitFor(() => expect(screen.getByTestId(testID)).toHaveTextContent(text));
 
 test('Search finds an airport, and the Dashboard shows its weather once starred', async () => {
   await openApp('/');
