@@ -2,21 +2,21 @@
 import { Figtree_400Regular } from '@expo-google-fonts/figtree/400Regular';
 import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
 import { Figtree_700Bold } from '@expo-google-fonts/figtree/700Bold';
-import { JetBrainsMono_400Regular } from '@expo-google-fonts/jetbrains-mono/400Regular';
+import { IBMPlexMono_400Regular } from '@expo-google-fonts/ibm-plex-mono/400Regular';
 import type { TextStyle } from 'react-native';
 
 export const FONT_ASSETS = {
   Figtree_400Regular,
   Figtree_600SemiBold,
   Figtree_700Bold,
-  JetBrainsMono_400Regular,
+  IBMPlexMono_400Regular,
 };
 
 export const font = {
   regular: 'Figtree_400Regular',
   semibold: 'Figtree_600SemiBold',
   bold: 'Figtree_700Bold',
-  mono: 'JetBrainsMono_400Regular',
+  mono: 'IBMPlexMono_400Regular',
 } satisfies Record<string, keyof typeof FONT_ASSETS>;
 
 export const typeScale = {
@@ -39,8 +39,7 @@ export const typeScale = {
     letterSpacing: 1.6,
     textTransform: 'uppercase',
   },
-  // The face's ligatures would merge a report's runs of slashes.
-  raw: { fontFamily: font.mono, fontSize: 13.5, lineHeight: 21, fontVariant: ['no-contextual'] },
+  raw: { fontFamily: font.mono, fontSize: 13.5, lineHeight: 21 },
 } satisfies Record<string, TextStyle>;
 
 export type TypeVariant = keyof typeof typeScale;
