@@ -1,4 +1,5 @@
 // What Leaflet draws over the land: markers, the route and the user, each on the copy of the world in view.
+import { memoize } from 'es-toolkit';
 import { icon, type Icon, layerGroup, type Map as LeafletMap, Marker, polyline } from 'leaflet';
 import type { Position } from '../../core/geo/greatCircle';
 import { longitudeNear } from '../../core/map/mercator';
@@ -12,9 +13,10 @@ import { markerLevel, SIGN_LEVEL } from '../../ui/map/markerImages';
 const Z_PER_LEVEL = 100_000;
 
 /** The drawing that the phone's image files are rendered from. A browser that is offline could not fetch those. */
-function iconOf(svg: string, points: number): Icon {
-  return icon({ iconUrl: `data:image/svg+xml,${encodeURIComponent(svg)}`, iconSize: [points, points] });
-}
+const urlOf = memoize((svg: string) => URL.createObjectURL(new Blob([svg], { type: 'image/svg+xml' })));
+
+const iconOf = (svg: string, points: number): Icon =>
+  icon({ iconUrl: urlOf(svg), iconSize: [points, points] });
 
 export class Overlays {
   private readonly pins = layerGroup();
@@ -41,9 +43,10 @@ export class Overlays {
     for (const marker of markers) {
       const shown = this.airports.get(marker.icao);
       if (shown?.marker === marker) continue;
-      const picture = iconOf(markerSvg(marker), MARKER_SIZES[marker.type]);
-      const pin = shown?.pin.setIcon(picture) ?? this.addAirport(marker, picture);
-      const element = pin.setZIndexOffset(markerLevel(marker) * Z_PER_LEVEL).getElement()!;
+      const pin = shown?.pin ?? this.addAirport(marker);
+      const element = pin.getElement() as HTMLImageElement;
+      if (shown) element.src = urlOf(markerSvg(marker));
+      if (marker.selected !== shown?.marker.selected) pin.setZIndexOffset(markerLevel(marker) * Z_PER_LEVEL);
       element.dataset.testid = `marker-${marker.icao}`;
       element.setAttribute('aria-label', marker.label);
       element.setAttribute('aria-pressed', String(marker.selected));
@@ -70,7 +73,8 @@ export class Overlays {
     this.drawRoute();
   }
 
-  private addAirport(marker: MapMarker, picture: Icon): Marker {
+  private addAirport(marker: MapMarker): Marker {
+    const picture = iconOf(markerSvg(marker), MARKER_SIZES[marker.type]);
     return new Marker(this.inView(marker), { icon: picture, alt: marker.icao, autoPanOnFocus: false })
       .on('click', () => this.onPress(marker.icao))
       .on('keypress', ({ originalEvent: { key } }) => {

@@ -1,31 +1,12 @@
+import { openDatabaseFile } from './support/databaseFile';
 import { expect, openTab, test } from './support/test';
 
-/** Garbles a database from an offset on, from a page where the app does not hold its files. */
 async function garble(page, name, fromByte) {
-  await page.goto('/metadata.json');
-  const attempt = () =>
-    page.evaluate(
-      async ([name, fromByte]) => {
-        // expo-sqlite keeps each database behind a header that starts with its path.
-        const HEADER_BYTES = 4096;
-        const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
-        for await (const handle of folder.values()) {
-          const file = await handle.getFile();
-          if (!(await file.slice(0, HEADER_BYTES).text()).includes(`${name}\0`)) continue;
-          const position = HEADER_BYTES + fromByte;
-          const writer = await handle.createWritable({ keepExistingData: true });
-          await writer.write({
-            type: 'write',
-            position,
-            data: new Uint8Array(file.size - position).fill(0xa5),
-          });
-          return writer.close();
-        }
-        throw new Error(`No ${name}`);
-      },
-      [name, fromByte],
-    );
-  await expect(attempt).toPass({ timeout: 15_000 });
+  const file = await openDatabaseFile(page, name, fromByte);
+  await file.evaluate(async ({ writer, bytes }, from) => {
+    await writer.write(new Uint8Array(bytes - from).fill(0xa5));
+    await writer.close();
+  }, fromByte);
 }
 
 const ksfoCard = (page) => page.getByTestId('airport-KSFO');
