@@ -15,6 +15,7 @@ import { useFormat } from '../../state/user/useSettings';
 import { space } from '../../theme';
 import { Button } from '../Button';
 import { Card, Divider } from '../Card';
+import { Notice } from '../Notice';
 import { Section } from '../Section';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
@@ -42,7 +43,15 @@ function Legend({ onLeave }: { onLeave(): void }): ReactElement {
   };
   return (
     <>
-      <Section title={hasCustomLimits(rules) ? 'Your categories' : 'Categories'}>
+      {hasCustomLimits(rules) && (
+        <Notice
+          tone="accent"
+          icon={SlidersHorizontalIcon}
+          title="Custom rules are on"
+          detail="Colours follow your own limits, not the standard ones."
+        />
+      )}
+      <Section title="Categories">
         <Card>
           {FLIGHT_CATEGORIES.map((category) => {
             const { ceiling, visibility } = describeBand(category, rules, format);

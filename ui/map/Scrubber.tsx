@@ -16,7 +16,10 @@ import { CHROME_TEXT_SCALE, Tile } from './Tile';
 const THUMB_POINTS = 22;
 const TICK_STEPS = [0, 6, 12, 18, 24];
 const TICK_LABEL_POINTS = 44;
-const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const ACTIONS = [
+  { name: 'increment', label: 'An hour later' },
+  { name: 'decrement', label: 'An hour earlier' },
+];
 
 const shareOf = (step: number): `${number}%` => `${(100 * step) / MAX_HOURS_AHEAD}%`;
 
@@ -55,7 +58,8 @@ export function Scrubber({ step, now, onChange }: ScrubberProps): ReactElement {
       <GestureDetector gesture={drag}>
         <View
           accessible
-          role="slider"
+          // iOS gives role="slider" no Adjustable trait, without which VoiceOver cannot move it.
+          accessibilityRole="adjustable"
           tabIndex={0}
           aria-label="Forecast time"
           aria-valuemin={0}

@@ -1,5 +1,6 @@
 // An airport in one of the map's lists, with the marker that it has or would have.
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { lookOf } from '../../core/map/markers';
 import type { Outlook } from '../../core/map/outlook';
 import type { MapSite } from '../../core/map/sites';
@@ -7,6 +8,7 @@ import { MARKER_SIZES } from '../../core/map/types';
 import { HAZARD_NAMES } from '../../core/reports/hazards';
 import { useRules } from '../../state/user/useRules';
 import { AirportRow } from '../airports/AirportRow';
+import { BadgeLine } from '../airports/BadgeLine';
 import { Text } from '../Text';
 import { MarkerIcon } from './MarkerIcon';
 
@@ -24,11 +26,13 @@ export function SiteRow({
 }: SiteRowProps): ReactElement {
   const marker = <MarkerIcon look={lookOf(type, verdict, useRules())} size={MARKER_SIZES.large} />;
   return (
-    <AirportRow icao={icao} verdict={verdict} before={marker}>
-      <Text variant="figure">
-        {icao}
-        <Text variant="small">{`  ${note}`}</Text>
-      </Text>
+    <AirportRow icao={icao} before={marker}>
+      <BadgeLine verdict={verdict}>
+        <Text variant="figure" style={styles.words}>
+          {icao}
+          <Text variant="small">{`  ${note}`}</Text>
+        </Text>
+      </BadgeLine>
       <Text variant="secondary" numberOfLines={1}>
         {name}
       </Text>
@@ -40,3 +44,5 @@ export function SiteRow({
     </AirportRow>
   );
 }
+
+const styles = StyleSheet.create({ words: { flexGrow: 1, flexBasis: '50%' } });
