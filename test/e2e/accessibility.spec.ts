@@ -80,6 +80,8 @@ test('axe finds nothing serious on the map and its sheets', async ({ page }) => 
   await audit(page, /^METAR KSFO/);
   for (const tool of ['map-filter', 'map-legend']) {
     await page.getByTestId(tool).tap();
+    // A sheet takes its role only once it has faded in.
+    await page.getByRole('dialog').waitFor();
     await audit(page, 'Seaplane base');
     await tap(page, 'Done');
   }
