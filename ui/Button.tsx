@@ -1,5 +1,6 @@
-// A pill button with a label.
-import type { ReactElement } from 'react';
+// A pill button with a label, and a row of them.
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { radius, size, space, themedStyles } from '../theme';
 import { AccentFill } from './AccentFill';
 import { type Glyph, Icon } from './Icon';
@@ -27,7 +28,19 @@ export function Button({ label, icon, kind = 'secondary', style, ...rest }: Butt
   );
 }
 
+/** Its buttons share the width, and wrap when they need more. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (button) => button && <View style={styles.share}>{button}</View>)}
+    </View>
+  );
+}
+
 const useStyles = themedStyles((colors) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  share: { flexGrow: 1, maxWidth: '100%' },
   button: {
     minHeight: size.target,
     minWidth: size.target,

@@ -38,12 +38,16 @@ const useStyles = themedStyles((colors) => ({
   notice: {
     minHeight: size.target,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: space.sm,
+    justifyContent: 'flex-end',
+    columnGap: space.sm,
     paddingHorizontal: space.md,
     borderRadius: radius.notice,
   },
-  words: { flex: 1, paddingVertical: space.sm },
+  // With large text the link takes a line of its own rather than squeeze the words.
+  words: { flexGrow: 1, flexBasis: '60%', paddingVertical: space.sm },
   caution: { backgroundColor: colors.cautionTint },
   accent: { backgroundColor: colors.accentTint },
   danger: { backgroundColor: colors.dangerTint },

@@ -36,7 +36,7 @@ export function Page({ title, subtitle, back, actions, children }: PageProps): R
             {title}
           </Text>
           {subtitle !== undefined && (
-            <Text variant="small" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            <Text variant="small" numberOfLines={2} maxFontSizeMultiplier={1.3}>
               {subtitle}
             </Text>
           )}

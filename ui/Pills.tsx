@@ -1,7 +1,7 @@
-// A row of pills of which one is chosen. They share the width, and scroll sideways when they need more.
+// A capsule of pills of which one is chosen. They share its width, and wrap when large text needs more.
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
-import { radius, size, space, themedStyles } from '../theme';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { size, space, themedStyles } from '../theme';
 import { AccentFill } from './AccentFill';
 import { selectionTick } from './haptics';
 import { Text } from './Text';
@@ -14,8 +14,7 @@ interface PillsProps<Value> {
   value: Value | null;
   onChange(value: Value): void;
   role?: 'tab' | 'radio';
-  /** What the pills lie on. */
-  on?: 'page' | 'card';
+  style?: StyleProp<ViewStyle>;
 }
 
 export function Pills<Value>({
@@ -24,58 +23,49 @@ export function Pills<Value>({
   value,
   onChange,
   role = 'radio',
-  on = 'page',
+  style,
 }: PillsProps<Value>): ReactElement {
   const styles = useStyles();
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.content}
-    >
-      <View role={role === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.row}>
-        {options.map((option) => {
-          const chosen = option.value === value;
-          return (
-            <Touchable
-              key={option.label}
-              role={role}
-              {...(role === 'tab' ? { 'aria-selected': chosen } : { 'aria-checked': chosen })}
-              onPress={() => {
-                selectionTick();
-                onChange(option.value);
-              }}
-              style={[styles.pill, chosen ? styles.chosen : styles[on]]}
-            >
-              {chosen && <AccentFill />}
-              <Text variant="control" tone={chosen ? 'onAccent' : 'body'}>
-                {option.label}
-              </Text>
-            </Touchable>
-          );
-        })}
-      </View>
-    </ScrollView>
+    <View role={role === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} style={[styles.capsule, style]}>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role={role}
+            {...(role === 'tab' ? { 'aria-selected': chosen } : { 'aria-checked': chosen })}
+            onPress={() => {
+              selectionTick();
+              onChange(option.value);
+            }}
+            style={[styles.pill, chosen && styles.chosen]}
+          >
+            {chosen && <AccentFill />}
+            <Text variant="control" tone={chosen ? 'onAccent' : 'body'}>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
   );
 }
 
+const CORNER_PT = size.target / 2;
+
 const useStyles = themedStyles((colors) => ({
-  scroller: { flexGrow: 0, flexShrink: 0 },
-  content: { flexGrow: 1 },
-  row: { flexGrow: 1, flexDirection: 'row', gap: space.xs },
+  capsule: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: CORNER_PT, backgroundColor: colors.card },
   pill: {
     flexGrow: 1,
     minHeight: size.target,
     minWidth: size.target,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: space.sm,
-    borderRadius: radius.pill,
+    // Slim enough for Airport Detail's five to share a line at 320 points.
+    paddingHorizontal: space.sm - 1,
+    borderRadius: CORNER_PT,
     overflow: 'hidden',
   },
   chosen: { backgroundColor: colors.accent },
-  page: { backgroundColor: colors.card },
-  card: { backgroundColor: colors.inset },
 }));

@@ -47,22 +47,40 @@ export function LinkRow({
 interface SwitchRowProps extends RowLabel {
   on: boolean;
   onChange(on: boolean): void;
+  /** Only as wide as its label, to share a line outside a card. */
+  inline?: boolean;
   testID?: string;
 }
 
-export function SwitchRow({ on, onChange, testID, ...words }: SwitchRowProps): ReactElement {
+export function SwitchRow({ on, onChange, inline, testID, ...words }: SwitchRowProps): ReactElement {
   const styles = useStyles();
   const toggle = (): void => {
     selectionTick();
     onChange(!on);
   };
+  const track = (
+    <View style={[styles.track, on && styles.trackOn]}>
+      <Animated.View style={[styles.thumb, SLIDE, { transform: [{ translateX: on ? 20 : 0 }] }]} />
+    </View>
+  );
   return (
-    <Touchable feedback="tint" role="switch" aria-checked={on} onPress={toggle} testID={testID}>
-      <Row {...words}>
-        <View style={[styles.track, on && styles.trackOn]}>
-          <Animated.View style={[styles.thumb, SLIDE, { transform: [{ translateX: on ? 20 : 0 }] }]} />
+    <Touchable
+      feedback={inline ? 'fade' : 'tint'}
+      role="switch"
+      aria-checked={on}
+      onPress={toggle}
+      testID={testID}
+    >
+      {inline ? (
+        <View style={styles.inline}>
+          <Text variant="control" tone="body">
+            {words.label}
+          </Text>
+          {track}
         </View>
-      </Row>
+      ) : (
+        <Row {...words}>{track}</Row>
+      )}
     </Touchable>
   );
 }
@@ -78,6 +96,7 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
+  inline: { minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   words: { flex: 1 },
   track: { width: 50, height: 30, padding: 3, borderRadius: radius.pill, backgroundColor: colors.outline },
   trackOn: { backgroundColor: colors.accent },

@@ -36,10 +36,11 @@ export function StateCard({ icon, title, message, children }: StateCardProps): R
   );
 }
 
-export function LoadingCard({ label }: { label: string }): ReactElement {
+/** `minHeight` holds the place of what is coming, so that what lies below hardly moves when it does. */
+export function LoadingCard({ label, minHeight }: { label: string; minHeight?: number }): ReactElement {
   const styles = useStyles();
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, { minHeight }]}>
       <ActivityIndicator aria-hidden color={useColors().accent} />
       <Text variant="secondary">{label}</Text>
     </Card>
@@ -60,7 +61,7 @@ export function ReadFailedCard({ what, onRetry }: { what: string; onRetry(): unk
 }
 
 const useStyles = themedStyles((colors) => ({
-  card: { alignItems: 'center', paddingVertical: space.xl },
+  card: { alignItems: 'center', justifyContent: 'center', paddingVertical: space.xl },
   disc: { padding: space.betweenCards, borderRadius: radius.pill, backgroundColor: colors.accentTint },
   words: { gap: space.xs, width: '100%', maxWidth: 380 },
   centred: { textAlign: 'center' },

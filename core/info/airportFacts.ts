@@ -1,9 +1,10 @@
 // What the Info tab says of an airport, its frequencies and its runways.
-import { compact, uniqBy } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import {
   type Airport,
   AIRPORT_TYPE_NAMES,
   type Frequency,
+  type FrequencyKind,
   FREQUENCY_KIND_NAMES,
   type Runway,
   RUNWAY_SURFACE_NAMES,
@@ -34,12 +35,17 @@ export interface FacilityLine {
   figure: Quantity;
 }
 
+/** Labels that only shorten the name of their kind. */
+const CONTRACTIONS: Partial<Record<FrequencyKind, string>> = { DEL: 'CLNC DEL', RADIO: 'RDO', CTR: 'CNTR' };
+/** Pilots know these by their initials. */
+const KNOWN_BY_INITIALS: FrequencyKind[] = ['AFIS', 'CTAF'];
+
 export function frequencyLine({ kind, label, mhz }: Frequency): FacilityLine {
-  const title = FREQUENCY_KIND_NAMES[kind];
-  const [, ...furtherNames] = uniqBy([title, kind, label], (name) => name.toUpperCase());
+  const name = FREQUENCY_KIND_NAMES[kind];
+  const repeatsKind = [name.toUpperCase(), kind, CONTRACTIONS[kind]].includes(label.toUpperCase());
   return {
-    title,
-    detail: furtherNames.join(' · '),
+    title: KNOWN_BY_INITIALS.includes(kind) ? kind : name,
+    detail: repeatsKind ? '' : label,
     figure: quantity(mhz.toFixed(3).replace(/0$/, ''), 'MHz'),
   };
 }

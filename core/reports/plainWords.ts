@@ -49,7 +49,8 @@ function listed(parts: string[]): string {
 
 /** "Overcast with light rain, 14 °C and a light wind from the south-west." Empty when nothing was reported. */
 export function inPlainWords(report: MetarReport, format: Format): string {
-  const outlook = compact([skyWords(report), listed(report.wx.map(describeWeather))]).join(' with ');
+  const link = report.layers.some(({ cover }) => cover === 'VV') ? ' by ' : ' with ';
+  const outlook = compact([skyWords(report), listed(report.wx.map(describeWeather))]).join(link);
   const temperature = report.tempC === null ? null : format.temperature(report.tempC).text;
   const sentence = listed(compact([outlook, temperature, windWords(report, format)]));
   return sentence && `${upperFirst(sentence)}.`;

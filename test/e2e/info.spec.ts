@@ -15,7 +15,7 @@ test('Info shows the facts, frequencies and runways offline, and leads to Nearby
     'Large airport',
     'London',
     'United Kingdom',
-    'DEL · Heathrow Delivery',
+    'Heathrow Delivery',
     '121.975 MHz',
     '09L/27R',
     /^Data of \d+ \w{3} 20\d\d from OurAirports/,

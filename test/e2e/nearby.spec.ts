@@ -107,7 +107,7 @@ test.describe('with permission', () => {
     noaa.addMetar('KLGA', FINE);
     noaa.fault = '500';
     await page.goto(`/nearby?noaa=${noaa.url}`);
-    await expect(page.getByText('Offline – no weather stored')).toBeVisible();
+    await expect(page.getByText('Offline – no data stored')).toBeVisible();
     await expect(rows(page)).toHaveCount(20);
     await page.getByRole('switch', { name: 'With weather' }).tap();
     await expect(page.getByText('No current weather stored')).toBeVisible();
@@ -130,7 +130,7 @@ test.describe('with permission', () => {
     await expect(page.getByText('Could not find your position')).toBeVisible();
 
     await context.setGeolocation({ latitude: -16.7, longitude: 179.99 });
-    await button(page, 'Try again').tap();
+    await button(page, 'Retry').tap();
     await expect(rows(page).nth(0)).toContainText(/086°.*NFNM.*14 km/);
     await expect(rows(page).nth(1)).toContainText(/355°.*NFFR.*19 km/);
     expect(await arrowDirection(rows(page).nth(0))).toBeCloseTo(86, -1);
@@ -148,14 +148,32 @@ test("an airport without a METAR shows its neighbour's, and takes no colour from
   noaa.addMetar('EGLL', '24010KT 3000 BR OVC006 09/08 Q1015');
   noaa.fault = (url) => (url.search.includes('EGLL') ? { status: 500, body: '' } : undefined);
   await page.goto(`/airport/EGLD?noaa=${noaa.url}`);
-  await expect(page.getByText('Could not update the weather nearby')).toBeVisible();
+  await expect(page.getByText('Could not check the airports nearby')).toBeVisible();
 
   noaa.fault = null;
-  await button(page, 'Try again').tap();
+  await button(page, 'Retry').tap();
   await expect(page.getByTestId('neighbour-weather')).toContainText(
     /EGLL.*1\d km south \(16\d° true\).*1\d\d ft lower.*IFR.*at EGLL.*another airport’s weather/,
   );
   await expect(page.getByTestId('detail-category')).toHaveText('No report');
   await page.getByTestId('neighbour').tap();
   await expect(page).toHaveURL(/airport\/EGLL/);
+});
+
+test('a fogged-in airport leads to alternates that report, and leaves the switch as it was', async ({
+  page,
+  noaa,
+}) => {
+  noaa.addMetar('EGLL', '00000KT 0200 FG VV001 09/09 Q1025');
+  noaa.addMetar('EGKK', '24005KT CAVOK 12/08 Q1025');
+  await page.goto(`/airport/EGLL?noaa=${noaa.url}`);
+  await button(page, 'Find an alternate').tap();
+  await expect(rows(page)).toHaveText([/EGKK.*VFR.*Longest runway/]);
+
+  await rows(page).tap();
+  await expect(page.getByTestId('detail-category')).toHaveText('VFR');
+  await expect(button(page, 'Find an alternate')).toHaveCount(0);
+  await openTab(page, 'Info');
+  await button(page, 'Nearby').tap();
+  await expect(rows(page)).toHaveCount(20);
 });

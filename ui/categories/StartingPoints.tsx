@@ -12,7 +12,7 @@ import { Button } from '../Button';
 import { RowsCard } from '../Card';
 import { Pills } from '../Pills';
 import { SwitchRow } from '../Row';
-import { Text } from '../Text';
+import { Footnote } from '../Section';
 
 const PRESET_OPTIONS = PRESETS.map((preset) => ({ value: preset, label: preset.name }));
 
@@ -25,9 +25,7 @@ export function Presets({ form }: { form: RulesForm }): ReactElement {
         value={form.blockingFault ? null : presetOf(form.rules)}
         onChange={form.fillPreset}
       />
-      <Text variant="small" style={styles.caption}>
-        Starting points, never advice on what is legal.
-      </Text>
+      <Footnote>Starting points, never advice on what is legal.</Footnote>
     </View>
   );
 }
@@ -49,7 +47,4 @@ export function PaletteAndReset({ form }: { form: RulesForm }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  presets: { gap: space.sm },
-  caption: { textAlign: 'center' },
-});
+const styles = StyleSheet.create({ presets: { gap: space.sm } });

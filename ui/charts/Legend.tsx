@@ -30,7 +30,7 @@ export function Legend({ shown, children }: { shown: Interval; children: ReactNo
   return (
     <View aria-hidden style={styles.legend}>
       {children}
-      <Text variant="small">{`Hours in ${zones.join(', then ')}`}</Text>
+      <Text variant="small" style={styles.zone}>{`Hours in ${zones.join(', then ')}`}</Text>
     </View>
   );
 }
@@ -40,4 +40,5 @@ const styles = StyleSheet.create({
   key: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.xs },
   sample: { flexShrink: 0 },
   words: { flexShrink: 1 },
+  zone: { marginLeft: 'auto' },
 });

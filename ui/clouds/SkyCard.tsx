@@ -8,27 +8,22 @@ import type { MetarReport } from '../../core/reports/types';
 import { useFormat } from '../../state/user/useSettings';
 import { space } from '../../theme';
 import { RowsCard } from '../Card';
-import { Reading } from '../Reading';
 import { Text } from '../Text';
 import { CategoryBadge } from '../weather/CategoryBadge';
 import { Hazards } from '../weather/Hazards';
+import { MetarReading } from '../weather/MetarReading';
 import { ObservedLine } from '../weather/ObservedLine';
 import { SideView } from './SideView';
 
 export function SkyCard({ report, verdict }: { report: MetarReport; verdict: Verdict }): ReactElement {
-  const format = useFormat();
-  const { headline, caption } = skyWords(report, format);
+  const { headline, caption } = skyWords(report, useFormat());
   return (
     <RowsCard>
       <View style={styles.words}>
         <ObservedLine report={report} />
         <View style={styles.readings}>
-          <Reading label="Ceiling" quantity={format.ceiling(report)} />
-          <Reading
-            label="Visibility"
-            quantity={format.visibility(report.visibilitySm, report.visibilityBound)}
-            style={styles.last}
-          />
+          <MetarReading label="Ceiling" report={report} />
+          <MetarReading label="Visibility" report={report} style={styles.last} />
           <CategoryBadge verdict={verdict} />
         </View>
         <Hazards conditions={report} />

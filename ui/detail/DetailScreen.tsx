@@ -3,6 +3,7 @@ import { compact } from 'es-toolkit';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type Airport, AIRPORT_TYPE_NAMES } from '../../core/airports/types';
+import type { Verdict } from '../../core/category/verdict';
 import { useNoteOpened } from '../../state/search/useRecentAirports';
 import { useFormat } from '../../state/user/useSettings';
 import { useMetars, useTafs } from '../../state/weather/useLatest';
@@ -23,7 +24,7 @@ import { WeatherTab } from './WeatherTab';
 const TAB_NAMES = ['Weather', 'TAF', 'NOTAM', 'Info', 'Flights'] as const;
 const TAB_OPTIONS = TAB_NAMES.map((name) => ({ value: name, label: name }));
 
-function Identity({ airport }: { airport: Airport }): ReactElement {
+function Identity({ airport, verdict }: { airport: Airport; verdict: Verdict }): ReactElement {
   const format = useFormat();
   const elevation = airport.elevationFt === null ? 'unknown' : format.height(airport.elevationFt).text;
   return (
@@ -31,7 +32,12 @@ function Identity({ airport }: { airport: Airport }): ReactElement {
       <Text variant="headline" maxFontSizeMultiplier={1.4}>
         {airport.name}
       </Text>
-      <Text variant="secondary">{`${AIRPORT_TYPE_NAMES[airport.type]} · Elevation ${elevation}`}</Text>
+      <View style={styles.standing}>
+        <Text variant="secondary" maxFontSizeMultiplier={1.4} style={styles.facts}>
+          {`${AIRPORT_TYPE_NAMES[airport.type]} · Elevation ${elevation}`}
+        </Text>
+        <CategoryBadge verdict={verdict} testID="detail-category" />
+      </View>
     </View>
   );
 }
@@ -57,10 +63,7 @@ function Detail({ airport }: { airport: Airport }): ReactElement {
       }
     >
       <PageScroll refreshControl={refresh.control}>
-        <View style={styles.header}>
-          <Identity airport={airport} />
-          <CategoryBadge verdict={metars.verdictOf(airport.icao)} testID="detail-category" />
-        </View>
+        <Identity airport={airport} verdict={metars.verdictOf(airport.icao)} />
         <Pills role="tab" label="Airport details" options={TAB_OPTIONS} value={tab} onChange={setTab} />
         {tab === 'Weather' && <WeatherTab airport={airport} metars={metars} />}
         {tab === 'TAF' && <TafTab airport={airport} tafs={tafs} />}
@@ -77,6 +80,7 @@ export function DetailScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.xs },
-  identity: { flex: 1 },
+  identity: { paddingHorizontal: space.xs },
+  standing: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  facts: { flex: 1 },
 });

@@ -49,7 +49,7 @@ function NoSchedule({ message }: { message: string }): ReactElement {
 
 export function FlightsTab({ airport }: { airport: Airport }): ReactElement {
   const { listing, feed } = useListing('movements', airport);
-  if (!listing && !feed.failure) return <LoadingCard label="Loading flights…" />;
+  if (!listing && !feed.failure) return <LoadingCard label="Loading flights" />;
   // Being online would change nothing, so there is no offline banner.
   if (listing?.items === null) return <NoSchedule message="The weather source does not carry flights." />;
   const movements = listing?.items ?? [];

@@ -7,10 +7,10 @@ import { formatAge } from '../../core/time/formatTime';
 import { useRules } from '../../state/user/useRules';
 import { useFormat } from '../../state/user/useSettings';
 import { space } from '../../theme';
-import { Reading } from '../Reading';
 import { Text } from '../Text';
 import { CategoryBadge } from '../weather/CategoryBadge';
 import { Hazards } from '../weather/Hazards';
+import { MetarReading } from '../weather/MetarReading';
 
 export const PastReport = memo(function PastReport({
   report,
@@ -19,7 +19,7 @@ export const PastReport = memo(function PastReport({
   report: MetarReport;
   now: number;
 }): ReactElement {
-  const { observedAt, status, visibilitySm, visibilityBound } = report;
+  const { observedAt, status } = report;
   const format = useFormat();
   return (
     <View testID="past-report" style={styles.report}>
@@ -32,13 +32,9 @@ export const PastReport = memo(function PastReport({
       </View>
       {status === 'decoded' && (
         <View style={styles.readings}>
-          <Reading label="Ceiling" quantity={format.ceiling(report)} style={styles.reading} />
-          <Reading
-            label="Visibility"
-            quantity={format.visibility(visibilitySm, visibilityBound)}
-            style={styles.reading}
-          />
-          <Reading label="Wind" quantity={format.wind(report)} />
+          <MetarReading label="Ceiling" report={report} style={styles.reading} />
+          <MetarReading label="Visibility" report={report} style={styles.reading} />
+          <MetarReading label="Wind" report={report} />
         </View>
       )}
       {status === 'undecodable' && (

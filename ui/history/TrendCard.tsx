@@ -18,14 +18,14 @@ import { TIME_AXIS_PT, TimeAxis } from '../charts/TimeAxis';
 const ZONE_OPACITY: Record<Appearance, number> = { light: 0.22, dark: 0.4 };
 const SAMPLE_LINE = `M1 ${SAMPLE.y + SAMPLE.height / 2}H${SAMPLE.width}`;
 
-function DottedLine({ d }: { d: string }): ReactElement {
+function Trace({ d, dotted }: { d: string; dotted?: boolean }): ReactElement {
   return (
     <Path
       d={d}
       stroke={useColors().heading}
       strokeWidth={2}
       strokeLinecap="round"
-      strokeDasharray={[0.1, 3.6]}
+      strokeDasharray={dotted ? [0.1, 3.6] : undefined}
     />
   );
 }
@@ -61,8 +61,8 @@ function Plot({ panel, chart: { scale, reported } }: { panel: Panel; chart: Hist
         </Label>
       ))}
       <Path d={panel.trace.risers} stroke={heading} strokeOpacity={0.45} />
-      <Path d={panel.trace.exact} stroke={heading} strokeWidth={2} strokeLinecap="round" />
-      <DottedLine d={panel.trace.bounded} />
+      <Trace d={panel.trace.exact} />
+      <Trace d={panel.trace.bounded} dotted />
     </G>
   );
 }
@@ -102,9 +102,12 @@ export const TrendCard = memo(function TrendCard({
         <TimeAxis scale={scale} y={axisY} width={width} />
       </Drawing>
       <Legend shown={scale}>
+        <LegendKey label="Measured">
+          <Trace d={SAMPLE_LINE} />
+        </LegendKey>
         {panels.some(({ trace }) => trace.bounded !== '') && (
-          <LegendKey label="No ceiling, “or more”, “less than”">
-            <DottedLine d={SAMPLE_LINE} />
+          <LegendKey label="Unlimited or beyond measuring">
+            <Trace d={SAMPLE_LINE} dotted />
           </LegendKey>
         )}
         {chart.hasGaps && (

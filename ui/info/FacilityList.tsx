@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { FacilityLine } from '../../core/info/airportFacts';
 import { space } from '../../theme';
 import { RowsCard } from '../Card';
+import { Figure } from '../Reading';
 import { Section } from '../Section';
 import { Text } from '../Text';
 
@@ -14,10 +15,9 @@ function FacilityRow({ title, detail, figure }: FacilityLine): ReactElement {
         <Text variant="strong" style={styles.title}>
           {title}
         </Text>
-        <Text variant="figure" style={styles.figure}>
-          {figure.value}
-          <Text variant="label" style={styles.unit}>{` ${figure.unit}`}</Text>
-        </Text>
+        <View style={styles.figure}>
+          <Figure quantity={figure} />
+        </View>
       </View>
       {detail !== '' && <Text variant="small">{detail}</Text>}
     </View>
@@ -45,7 +45,5 @@ const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingVertical: space.md },
   firstLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg },
   title: { flexShrink: 1 },
-  figure: { flexGrow: 1, textAlign: 'right' },
-  // A nested line height would replace the figure's on Android.
-  unit: { lineHeight: undefined },
+  figure: { marginLeft: 'auto' },
 });

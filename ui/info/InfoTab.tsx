@@ -2,20 +2,18 @@
 import { MapTrifoldIcon } from 'phosphor-react-native/src/icons/MapTrifold';
 import { NavigationArrowIcon } from 'phosphor-react-native/src/icons/NavigationArrow';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import airportData from '../../assets/airports.json';
 import type { Airport } from '../../core/airports/types';
 import { airportFacts, frequencyLine, runwayLine } from '../../core/info/airportFacts';
 import { formatDay } from '../../core/time/formatTime';
 import { useFacilities } from '../../state/useFacilities';
 import { useFormat } from '../../state/user/useSettings';
-import { space } from '../../theme';
-import { Button } from '../Button';
+import { Button, ButtonRow } from '../Button';
 import { RowsCard } from '../Card';
 import { FactRow } from '../FactRow';
+import { Footnote } from '../Section';
 import { returnToTab } from '../shell/tabs';
 import { ReadFailedCard } from '../StateCard';
-import { Text } from '../Text';
 import { FacilityList } from './FacilityList';
 
 const MAP_ZOOM = 10;
@@ -33,20 +31,18 @@ export function InfoTab({ airport }: { airport: Airport }): ReactElement {
           <FactRow key={fact.label} {...fact} />
         ))}
       </RowsCard>
-      <View style={styles.links}>
+      <ButtonRow>
         <Button
           label="Show on map"
           icon={MapTrifoldIcon}
           onPress={() => returnToTab('/map', { lat, lon, zoom: MAP_ZOOM, airport: icao })}
-          style={styles.link}
         />
         <Button
           label="Nearby"
           icon={NavigationArrowIcon}
           onPress={() => returnToTab('/nearby', { from: icao })}
-          style={styles.link}
         />
-      </View>
+      </ButtonRow>
       {isError && <ReadFailedCard what="the frequencies and runways" onRetry={refetch} />}
       {facilities && (
         <>
@@ -55,17 +51,11 @@ export function InfoTab({ airport }: { airport: Airport }): ReactElement {
             title={airport.type === 'heliport' ? 'Helipads' : 'Runways'}
             lines={facilities.runways.map((runway) => runwayLine(runway, format))}
           />
-          <Text variant="small" style={styles.credit}>
+          <Footnote>
             {`Data of ${DATA_DAY} from OurAirports, kept by volunteers. Check it against the official charts before you fly.`}
-          </Text>
+          </Footnote>
         </>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  links: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  link: { flexGrow: 1, minWidth: '45%' },
-  credit: { paddingHorizontal: space.sm },
-});

@@ -42,7 +42,7 @@ export function LocationCard({
   if (status === 'locating' || status === 'located') return <LoadingCard label="Finding your position" />;
 
   function remedy(): { label: string; onPress(): unknown } {
-    if (status === 'noFix') return { label: 'Try again', onPress: locate };
+    if (status === 'noFix') return { label: 'Retry', onPress: locate };
     if (status === 'off' && switchOn) return { label: 'Switch on location', onPress: switchOn };
     return { label: 'Open settings', onPress: open };
   }

@@ -1,15 +1,14 @@
 // What is around a known centre: the nearest weather, the filters and the list.
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import type { Airport } from '../../core/airports/types';
 import type { Position } from '../../core/geo/greatCircle';
 import { useNearby } from '../../state/nearby/useNearby';
 import { useNearbyFilter } from '../../state/nearby/useNearbyFilter';
 import { useFormat } from '../../state/user/useSettings';
-import { space } from '../../theme';
 import { RowsCard } from '../Card';
+import { Footnote } from '../Section';
 import { ReadFailedCard } from '../StateCard';
-import { Text } from '../Text';
 import { FeedNotice } from '../weather/FeedNotice';
 import { useManualRefresh } from '../weather/useManualRefresh';
 import { NearbyFilters } from './NearbyFilters';
@@ -25,9 +24,22 @@ interface NearbyResultsProps {
   onRefresh?(): unknown;
 }
 
+/** A link with `reporting`, as "Find an alternate" is, turns "With weather" on without making that the user's choice. */
+function useLinkedFilter(): ReturnType<typeof useNearbyFilter> {
+  const [filter, change] = useNearbyFilter();
+  if (!useLocalSearchParams().reporting) return [filter, change];
+  return [
+    { ...filter, withWeather: true },
+    (changed) => {
+      if ('withWeather' in changed) router.setParams({ reporting: undefined });
+      change(changed);
+    },
+  ];
+}
+
 export function NearbyResults({ choice, centre, onRefresh }: NearbyResultsProps): ReactElement {
   const format = useFormat();
-  const [filter, changeFilter] = useNearbyFilter();
+  const [filter, changeFilter] = useLinkedFilter();
   const { rows, readFailed, weather, lead, retry } = useNearby(centre, filter);
   const refresh = useManualRefresh({
     ...weather.feed,
@@ -60,9 +72,7 @@ export function NearbyResults({ choice, centre, onRefresh }: NearbyResultsProps)
                   />
                 ))}
               </RowsCard>
-              <Text variant="small" style={styles.note}>
-                Bearings are true, and arrows have north at the top.
-              </Text>
+              <Footnote>Bearings are true, and arrows have north at the top.</Footnote>
             </>
           )}
         </>
@@ -70,5 +80,3 @@ export function NearbyResults({ choice, centre, onRefresh }: NearbyResultsProps)
     </NearbyPage>
   );
 }
-
-const styles = StyleSheet.create({ note: { paddingHorizontal: space.sm } });

@@ -53,7 +53,7 @@ export function NearbyScreen(): ReactElement {
   const choice: CentreChoice = {
     code: code.slice(0, MAX_SHOWN_CHARACTERS).toUpperCase() || null,
     chooseAirport: () => setChoosing(true),
-    chooseDevice: () => router.setParams({ from: undefined }),
+    chooseDevice: () => router.setParams({ from: undefined, reporting: undefined }),
   };
   return (
     <>

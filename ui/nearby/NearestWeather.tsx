@@ -1,29 +1,22 @@
 // The nearest real weather in plain words, for someone who is not a pilot, with its source and age.
-import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Airport } from '../../core/airports/types';
-import { RANGE_KM } from '../../core/nearby/area';
-import { borrowingCaveats } from '../../core/nearby/words';
 import { inPlainWords } from '../../core/reports/plainWords';
 import type { Nearby } from '../../state/nearby/useNearby';
 import { useFormat } from '../../state/user/useSettings';
-import { space, useColors } from '../../theme';
+import { space } from '../../theme';
 import { BadgeLine } from '../airports/BadgeLine';
 import { Card } from '../Card';
-import { Notice } from '../Notice';
+import { LoadingCard } from '../StateCard';
 import { Text } from '../Text';
 import { Hazards } from '../weather/Hazards';
 import { ObservedLine } from '../weather/ObservedLine';
 import { NeighbourLabel } from './NeighbourLabel';
+import { NoneInRange } from './NeighbourSearch';
 
 /** In points. The card waits at its usual height, so that the list hardly moves when the weather arrives. */
 const USUAL_HEIGHT = { own: 136, borrowed: 204 };
-
-export function NoWeatherInRange(): ReactElement {
-  const range = useFormat().distance(RANGE_KM).text;
-  return <Notice tone="accent" icon={CloudSlashIcon} title={`No current weather within ${range}`} />;
-}
 
 export function NearestWeather({
   weather,
@@ -31,21 +24,16 @@ export function NearestWeather({
   from,
 }: Pick<Nearby, 'weather' | 'lead'> & { from?: Airport }): ReactElement | null {
   const format = useFormat();
-  const { accent } = useColors();
   if (!lead) {
     // The screen's notice tells of a failure, and its empty list of there being no airports.
     if (weather.status === 'failed' || weather.around?.length === 0) return null;
-    if (weather.status === 'none') return <NoWeatherInRange />;
+    if (weather.status === 'none') return <NoneInRange kind="METAR" />;
     return (
-      <Card style={[styles.waiting, { minHeight: from ? USUAL_HEIGHT.own : USUAL_HEIGHT.borrowed }]}>
-        <ActivityIndicator aria-hidden color={accent} />
-        <Text variant="secondary">Finding the nearest weather</Text>
-      </Card>
+      <LoadingCard label="Finding the nearest weather" minHeight={USUAL_HEIGHT[from ? 'own' : 'borrowed']} />
     );
   }
   const { report, airport } = lead;
   const own = airport.icao === from?.icao;
-  const caveats = borrowingCaveats(lead, weather.answeredWithinKm, from);
   return (
     <Card testID="nearest-weather" style={styles.card}>
       <BadgeLine verdict={own ? weather.verdictOf(airport.icao) : undefined}>
@@ -58,17 +46,9 @@ export function NearestWeather({
       </Text>
       <Hazards conditions={report} />
       <ObservedLine report={report} />
-      {!own && <NeighbourLabel neighbour={lead} from={from} />}
-      {caveats !== '' && (
-        <Text variant="small" tone="caution">
-          {caveats}
-        </Text>
-      )}
+      {!own && <NeighbourLabel neighbour={lead} from={from} answeredWithinKm={weather.answeredWithinKm} />}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: space.sm },
-  waiting: { alignItems: 'center', justifyContent: 'center' },
-});
+const styles = StyleSheet.create({ card: { gap: space.sm } });

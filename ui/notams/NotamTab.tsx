@@ -34,7 +34,7 @@ export function NotamTab({ airport }: { airport: Airport }): ReactElement {
   function list(): ReactElement {
     if (paste || fromSource.length > 0)
       return <NotamList key={paste?.pastedAt} fromSource={fromSource} pasted={paste?.notams ?? NONE} />;
-    if (stored.isPending || (!listing && !feed.failure)) return <LoadingCard label="Loading NOTAMs…" />;
+    if (stored.isPending || (!listing && !feed.failure)) return <LoadingCard label="Loading NOTAMs" />;
     return (
       <StateCard
         icon={ClipboardTextIcon}

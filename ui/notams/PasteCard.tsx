@@ -9,6 +9,7 @@ import { formatAge } from '../../core/time/formatTime';
 import { useNow } from '../../state/useNow';
 import { useFormat } from '../../state/user/useSettings';
 import { space } from '../../theme';
+import { ButtonRow } from '../Button';
 import { Card } from '../Card';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
@@ -43,12 +44,9 @@ export function PasteCard({
           detail={`Check in your briefing: ${nameSome(leftOut.unreadable)}`}
         />
       )}
-      <View style={styles.actions}>{children}</View>
+      <ButtonRow>{children}</ButtonRow>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  words: { gap: space.xs },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-});
+const styles = StyleSheet.create({ words: { gap: space.xs } });

@@ -1,12 +1,12 @@
 // The sheet that takes NOTAMs copied from a briefing. Closing it keeps the text.
 import { type ReactElement, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { MAX_PASTE_LENGTH } from '../../core/notams/paste';
 import { describeRefusal } from '../../core/notams/pasteWords';
 import { useDraft } from '../../state/notams/useDraft';
 import type { PastedNotams } from '../../state/notams/usePaste';
 import { space, typeScale } from '../../theme';
-import { Button } from '../Button';
+import { Button, ButtonRow } from '../Button';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 import { TextField } from '../TextField';
@@ -72,16 +72,15 @@ export function PasteSheet({ icao, visible, replacing, onSubmit, onClose }: Past
           {problem}
         </Text>
       )}
-      <View style={styles.actions}>
+      <ButtonRow>
         <Button
           kind="primary"
           label={reading ? 'Reading…' : 'Read NOTAMs'}
           disabled={reading}
           onPress={submit}
-          style={styles.submit}
         />
         {draft !== '' && <Button label="Clear text" onPress={() => edit('')} />}
-      </View>
+      </ButtonRow>
     </Sheet>
   );
 }
@@ -93,6 +92,4 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     textAlignVertical: 'top',
   },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  submit: { flexGrow: 1 },
 });

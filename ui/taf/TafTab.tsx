@@ -6,21 +6,22 @@ import { QuestionIcon } from 'phosphor-react-native/src/icons/Question';
 import { type ComponentProps, type ReactElement, useMemo } from 'react';
 import type { Airport } from '../../core/airports/types';
 import type { TafReport } from '../../core/reports/types';
-import { formatAge } from '../../core/time/formatTime';
 import { listedPeriods } from '../../core/timeline/listedPeriods';
 import { describeInterval } from '../../core/timeline/periodWords';
 import { type TafStanding, tafStanding } from '../../core/timeline/tafStanding';
 import { useNow } from '../../state/useNow';
 import { useRules } from '../../state/user/useRules';
 import { useFormat } from '../../state/user/useSettings';
+import type { Feed } from '../../state/weather/useFeed';
 import type { LatestReports } from '../../state/weather/useLatest';
 import { Card, RowsCard } from '../Card';
 import { Notice } from '../Notice';
 import { Section } from '../Section';
-import { LoadingCard, StateCard } from '../StateCard';
-import { Tag, TagRow } from '../Tag';
+import { LoadingCard } from '../StateCard';
 import { Text } from '../Text';
 import { FeedNotice } from '../weather/FeedNotice';
+import { NotLoadedCard } from '../weather/NotLoadedCard';
+import { IssuedLine } from './IssuedLine';
 import { NearestTaf } from './NearestTaf';
 import { Period } from './Period';
 import { RawTaf } from './RawTaf';
@@ -36,20 +37,14 @@ const NOTICE_LOOKS: Record<TafStanding['state'], Pick<ComponentProps<typeof Noti
 };
 
 function DecodedTaf({ taf, expired, now }: { taf: TafReport; expired: boolean; now: number }): ReactElement {
-  const { issuedAt, validFrom, validTo } = taf;
+  const { validFrom, validTo } = taf;
   const format = useFormat();
   const rules = useRules();
   const periods = useMemo(() => listedPeriods(taf, rules, now), [taf, rules, now]);
   return (
     <>
       <Card>
-        <TagRow>
-          <Text variant="control" tone={expired ? 'caution' : 'muted'}>
-            {`Issued ${format.time(issuedAt, now)} · ${formatAge(issuedAt, now)}`}
-          </Text>
-          {taf.amended && <Tag label="Amended" tone="accent" />}
-          {taf.corrected && <Tag label="Corrected" tone="accent" />}
-        </TagRow>
+        <IssuedLine taf={taf} now={now} />
         <Text variant="strong">{`Valid ${describeInterval({ from: validFrom, to: validTo }, now, format)}`}</Text>
         <Timeline taf={taf} now={now} />
       </Card>
@@ -65,7 +60,13 @@ function DecodedTaf({ taf, expired, now }: { taf: TafReport; expired: boolean; n
   );
 }
 
-function Answered({ airport, taf }: { airport: Airport; taf: TafReport | null }): ReactElement {
+interface AnsweredProps {
+  airport: Airport;
+  taf: TafReport | null;
+  feed: Feed;
+}
+
+function Answered({ airport, taf, feed }: AnsweredProps): ReactElement {
   const now = useNow();
   const standing = tafStanding(airport.icao, taf, now, useFormat());
   return (
@@ -78,7 +79,7 @@ function Answered({ airport, taf }: { airport: Airport; taf: TafReport | null })
       ) : (
         <>
           {taf && <RawTaf raw={taf.raw} />}
-          <NearestTaf airport={airport} now={now} />
+          <NearestTaf airport={airport} ownFeed={feed} />
         </>
       )}
     </>
@@ -97,13 +98,9 @@ export function TafTab({
     <>
       <FeedNotice feed={tafs.feed} />
       {known ? (
-        <Answered airport={airport} taf={known.report} />
+        <Answered airport={airport} taf={known.report} feed={tafs.feed} />
       ) : tafs.feed.failure ? (
-        <StateCard
-          icon={CloudSlashIcon}
-          title="Forecast not loaded"
-          message={`No TAF is stored for ${airport.icao} yet. Retry when you have a connection.`}
-        />
+        <NotLoadedCard kind="TAF" icao={airport.icao} />
       ) : (
         <LoadingCard label="Loading the forecast" />
       )}

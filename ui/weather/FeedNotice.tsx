@@ -17,6 +17,10 @@ const REASONS: Record<RefreshFailure, string> = {
   storage: 'The answer could not be stored. Check that the device has free storage.',
 };
 
+export function RetryLink({ busy, onPress }: { busy: boolean; onPress(): unknown }): ReactElement {
+  return <Button kind="link" label={busy ? 'Trying…' : 'Retry'} aria-busy={busy} onPress={onPress} />;
+}
+
 export function FeedNotice({ feed }: { feed: Feed }): ReactElement | null {
   const { offline, failure, dataFrom, refreshing, refreshNow } = feed;
   const format = useFormat();
@@ -30,14 +34,7 @@ export function FeedNotice({ feed }: { feed: Feed }): ReactElement | null {
       title={offline ? banner : 'Could not update'}
       detail={failure ? REASONS[failure] : undefined}
     >
-      {failure && (
-        <Button
-          kind="link"
-          label={refreshing ? 'Trying…' : 'Retry'}
-          aria-busy={refreshing}
-          onPress={refreshNow}
-        />
-      )}
+      {failure && <RetryLink busy={refreshing} onPress={refreshNow} />}
     </Notice>
   );
 }

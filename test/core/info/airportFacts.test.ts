@@ -35,8 +35,12 @@ test('no frequency in the database is rounded on screen', async () => {
 });
 
 test.each([
-  ['TWR', 'North Tower', 118.705, 'Tower', 'TWR · North Tower', '118.705 MHz'],
-  ['GND', 'GROUND', 121.9, 'Ground', 'GND', '121.90 MHz'],
+  ['TWR', 'North Tower', 118.705, 'Tower', 'North Tower', '118.705 MHz'],
+  ['GND', 'GROUND', 121.9, 'Ground', '', '121.90 MHz'],
+  ['GND', 'GND', 121.9, 'Ground', '', '121.90 MHz'],
+  ['GND', 'GND/CLNC DEL', 121.7, 'Ground', 'GND/CLNC DEL', '121.70 MHz'],
+  ['DEL', 'CLNC DEL', 135.05, 'Delivery', '', '135.05 MHz'],
+  ['CTAF', 'CTAF', 122.9, 'CTAF', '', '122.90 MHz'],
   ['ATIS', 'Atis', 128, 'ATIS', '', '128.00 MHz'],
 ] as const)('a %s frequency labelled "%s" says each name once', (kind, label, mhz, title, detail, text) => {
   expect(frequencyLine({ kind, label, mhz })).toMatchObject({ title, detail, figure: { text } });

@@ -13,7 +13,7 @@ test.each([
     '23008KT 6000 -RA SCT008 OVC012 14/12',
     'Overcast with light rain, 14 °C and a light wind from the south-west.',
   ],
-  ['00000KT 0100 FG VV001 03/03', 'Sky hidden with fog, 3 °C and calm air.'],
+  ['00000KT 0100 FG VV001 03/03', 'Sky hidden by fog, 3 °C and calm air.'],
   ['36035G50KT CAVOK', 'No low cloud and a gale from the north, gusting to 50 kt.'],
   ['VRB02KT 10SM', 'A light wind.'],
   ['Q1013', ''],
