@@ -4,7 +4,7 @@ import type { Plan } from './plan';
 import { type Admission, type MapSite, sitesAnywhere, sitesIn, TAF_TYPES } from './sites';
 import { airportsWithReports, readStoredWeather, type ReportKind, type StoredWeather } from './storedWeather';
 
-export interface Pool {
+interface Pool {
   /** Most important first. */
   sites: readonly MapSite[];
   /** Null when the cache could not be read, which leaves the markers grey. */

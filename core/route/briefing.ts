@@ -6,7 +6,7 @@ import { counted, type Coverage, type Statement } from '../map/tally';
 import type { Passing } from './corridor';
 import type { Route } from './planRoute';
 
-export interface Briefing {
+interface Briefing {
   /** The waypoints and the airports that report, in flying order. */
   listed: Passing[];
   worst: Verdict;

@@ -17,7 +17,7 @@ import { useRules } from '../user/useRules';
 import { type Feed, useFeed } from '../weather/useFeed';
 import { type ReadCandidates, useCandidates } from './useCandidates';
 
-export interface SceneChoices {
+interface SceneChoices {
   viewport: Viewport | null;
   filter: MapFilter;
   route: Route | null;

@@ -10,11 +10,13 @@ import type { MapCamera } from '../../state/map/useMapCamera';
 const SETTLE_MS = 120;
 
 type Framing = { frame: Frame } & Pick<Controls, 'route' | 'selected'> &
-  Pick<MapCamera, 'heading' | 'moveTo'>;
+  Pick<MapCamera, 'viewport' | 'heading' | 'moveTo'>;
 
-export function useFraming({ frame, route, selected, heading, moveTo }: Framing): void {
+export function useFraming({ frame: measured, viewport, route, selected, heading, moveTo }: Framing): void {
   const lastFit = useRef<{ route: Route; camera: Camera }>(null);
   const reframe = useEffectEvent(() => {
+    // The map has the last word on its own size.
+    const frame = { ...measured, ...viewport };
     const present = heading();
     const last = lastFit.current;
     if (selected) {
@@ -32,5 +34,5 @@ export function useFraming({ frame, route, selected, heading, moveTo }: Framing)
   useEffect(() => {
     const timer = setTimeout(reframe, SETTLE_MS);
     return () => clearTimeout(timer);
-  }, [frame, route, selected]);
+  }, [measured, route, selected]);
 }
