@@ -1,7 +1,7 @@
 // Finds the ceiling in a reported sky.
 import type { Sky } from '../reports/types';
 
-export interface Ceiling {
+interface Ceiling {
   /** The lowest known base of a BKN, OVC or VV layer; Infinity when there is none. */
   ft: number;
   /** False when the report leaves room for a lower ceiling, so that `ft` is only an upper bound. */

@@ -9,7 +9,7 @@ import { categoryAt, comparedVisibilitySm, rate } from './rate';
 import { type CategoryRules, type FlightCategory, RELATIONS } from './rules';
 
 interface Explanation {
-  /** "IFR: ceiling 800 ft is below 1,000 ft" */
+  /** "IFR: ceiling 800 ft is below 1,000 ft", or "VFR: no ceiling, visibility 10+ SM". */
   cause: string;
   /** What was not reported, or is not vouched for as far as the user's limits. */
   caveats: string[];
@@ -29,8 +29,6 @@ export const CLEAR_UP_TO_FT: Partial<Record<ClearSky, number>> = {
   NCD: 5000,
   CLR: 12_000,
 };
-/** A reported visibility is shown rounded down, by less than this. */
-const VISIBILITY_ROUNDING_SM = 0.1;
 
 /** The limit that puts a value in its category. Between a raised VFR limit and MVFR's own, it is VFR's. */
 function decidingLimit(value: number, measure: Measure, { category, rules }: Rated): number {
@@ -38,22 +36,23 @@ function decidingLimit(value: number, measure: Measure, { category, rules }: Rat
   return value > own ? limitOf(rules, 'VFR', measure) : own;
 }
 
-/** Where rounding would have the figures contradict the words ("8 km is above 8 km"), only the limit is named. */
-function comparison(measure: Measure, value: number, shown: string, rated: Rated): string {
-  const limit = decidingLimit(value, measure, rated);
-  const shownLimit = limitText(limit, measure, rated.format);
-  const relation = `${RELATIONS[rated.category]} ${shownLimit}`;
-  const tooClose =
-    (shown === shownLimit && rated.category !== 'MVFR') ||
-    (measure === 'visibility' && value > limit && value - limit < VISIBILITY_ROUNDING_SM);
-  return tooClose ? `${measure} is just ${relation}` : `${measure} ${shown} is ${relation}`;
+/** Good weather is only stated. Any other is set against the limit that it misses. */
+function describeMeasure(measure: Measure, value: number, shown: string, rated: Rated): string {
+  const { category, format } = rated;
+  if (category === 'VFR') return `${measure} ${shown}`;
+  const limit = limitText(decidingLimit(value, measure, rated), measure, format);
+  const relation = `${RELATIONS[category]} ${limit}`;
+  // Rounding must not have the figures contradict the words: "305 m is below 305 m".
+  return shown === limit && category !== 'MVFR'
+    ? `${measure} is just ${relation}`
+    : `${measure} ${shown} is ${relation}`;
 }
 
 function ceilingCause(sky: Sky, rated: Rated): string | null {
   const { category, rules, format } = rated;
   const { ft, known } = ceilingOf(sky);
   if (categoryAt(ft, Infinity, rules) !== category || (category === 'VFR' && !known)) return null;
-  return ft === Infinity ? 'no ceiling' : comparison('ceiling', ft, format.ceiling(sky).text, rated);
+  return ft === Infinity ? 'no ceiling' : describeMeasure('ceiling', ft, format.ceiling(sky).text, rated);
 }
 
 function visibilityCause(visibility: Visibility, rated: Rated): string | null {
@@ -62,8 +61,7 @@ function visibilityCause(visibility: Visibility, rated: Rated): string | null {
   const comparedSm = comparedVisibilitySm(visibility);
   if (visibilitySm === null || categoryAt(Infinity, comparedSm, rules) !== category) return null;
   const shown = format.visibility(visibilitySm, visibilityBound).text;
-  const beyondReport = comparedSm === Infinity && rules.VFR.minVisibilitySm >= Math.floor(visibilitySm);
-  return beyondReport ? `visibility is ${shown}` : comparison('visibility', comparedSm, shown, rated);
+  return describeMeasure('visibility', comparedSm, shown, rated);
 }
 
 function skyCaveat(sky: Sky, { rules: { VFR }, format }: Rated): string | null {
@@ -91,7 +89,7 @@ export function explainRating(conditions: Conditions, rules: CategoryRules, form
   const rated = { category, rules, format };
   const causes = compact([ceilingCause(conditions, rated), visibilityCause(conditions, rated)]);
   return {
-    cause: `${category}: ${causes.join(', and ')}`,
+    cause: `${category}: ${causes.join(category === 'VFR' ? ', ' : ', and ')}`,
     caveats: compact([
       skyCaveat(conditions, rated),
       visibilityCaveat(conditions, rated),

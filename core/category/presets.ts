@@ -1,4 +1,4 @@
-// Starting points for the editor: three sets of limits, and two palettes.
+// Starting points for the editor: three sets of limits, and a palette for colour blindness.
 import { mapValues } from 'es-toolkit';
 import { metresToSm } from '../units/convert';
 import { sameLimits } from './limits';
@@ -20,12 +20,10 @@ export interface Preset {
   rules: CategoryRules;
 }
 
+/** None is laxer than the standard: only a limit that the pilot has typed may make weather look better. */
 export const PRESETS: readonly Preset[] = [
   { name: 'Standard', rules: STANDARD_RULES },
-  {
-    name: 'European',
-    rules: rulesAlong([3000, metresToSm(8000)], [1500, metresToSm(5000)], [500, metresToSm(1500)]),
-  },
+  { name: 'European', rules: rulesAlong([3000, 5], [1500, metresToSm(5000)], [500, 1]) },
   { name: 'Student', rules: rulesAlong([5000, 6], [2000, 5], [1000, 3]) },
 ];
 

@@ -11,7 +11,7 @@ export interface Field {
   measure: Measure;
 }
 
-export interface Entry extends Field {
+interface Entry extends Field {
   text: string;
 }
 
@@ -79,7 +79,10 @@ function carryAlong(draft: Draft, rules: CategoryRules, measure: Measure): Categ
   const rise = (category: FlightCategory): number =>
     limit(category) - limitOf(draft.filled, category, measure);
   if (rise('VFR') !== 0 && untouched('MVFR')) return withLimit(rules, 'MVFR', measure, limit('VFR'));
-  if (rise('MVFR') < 0 && untouched('VFR')) return withLimit(rules, 'VFR', measure, limit('MVFR'));
+  // A VFR limit that was saved apart from MVFR's is the pilot's own choice, and must not drop unasked.
+  const together = limitOf(draft.filled, 'VFR', measure) === limitOf(draft.filled, 'MVFR', measure);
+  if (rise('MVFR') < 0 && untouched('VFR') && together)
+    return withLimit(rules, 'VFR', measure, limit('MVFR'));
   return rules;
 }
 

@@ -20,14 +20,22 @@ export interface FieldUnit {
 
 export type FieldUnits = Record<Measure, FieldUnit>;
 
-export const MAX_TYPED_LENGTH = 24;
+const MAX_TYPED_LENGTH = 24;
 const CLOUD_STEP_FT = 100;
 const VISIBILITY_STEP_SM = 1 / 4;
+const LEAST_REPORTED_M = 50;
 
 /** The step of a report that shows as this many metres, if one does: 305 m stands for 1,000 ft, not 1,001. */
 function reportedStep(metres: number, step: number, metresPerUnit: number): number | null {
   const nearest = Math.round(metres / metresPerUnit / step) * step;
   return Math.round(nearest * metresPerUnit) === metres ? nearest : null;
+}
+
+/** "005" may be hundreds of feet, as in BKN005. */
+function readFeet(text: string): Reading | null {
+  if (!/^0(?!00)\d\d$/.test(text)) return readWhole(text);
+  const [plain, hundreds] = [1, CLOUD_STEP_FT].map((ft) => formatHeight(Number(text) * ft, 'ft').text);
+  return { fault: `${text} could mean ${plain} or ${hundreds}. Type it in full` };
 }
 
 /** "1,500" may be a decimal, or metres in the wrong field. In kilometres the two agree. */
@@ -37,12 +45,20 @@ function readMiles(text: string): Reading | null {
   return { fault: `${text} could mean ${miles} SM or ${text} m. For miles, type ${miles}` };
 }
 
+/** Reports give visibility in metres, so pilots type 5000 for 5 km. */
+function readKilometres(text: string): Reading | null {
+  const metres = /^\d+( \d{3})?$/.test(text) ? Number(text.replace(' ', '')) : 0;
+  if (metres < LEAST_REPORTED_M || !inRange(metresToSm(metres), 'visibility')) return readFractional(text);
+  const most = UNITS.km.write(MAX_LIMIT.visibility);
+  return { fault: `must be 0–${most} km. For ${formatNumber(metres)} m, type ${metres / 1000}` };
+}
+
 const UNITS: Record<FieldUnit['symbol'], Omit<FieldUnit, 'measure' | 'symbol'>> = {
   ft: {
     name: 'feet',
     examples: '1,500',
     write: (ft) => formatHeight(ft, 'ft').value,
-    readNumber: readWhole,
+    readNumber: readFeet,
     toLimit: (ft) => ft,
   },
   m: {
@@ -64,7 +80,7 @@ const UNITS: Record<FieldUnit['symbol'], Omit<FieldUnit, 'measure' | 'symbol'>> 
     name: 'kilometres',
     examples: '5 or 1.5',
     write: (sm) => formatNumber(Math.round(sm * METRES_PER_SM) / 1000, 3),
-    readNumber: readFractional,
+    readNumber: readKilometres,
     toLimit(km) {
       const metres = Math.round(km * 1000);
       return reportedStep(metres, VISIBILITY_STEP_SM, METRES_PER_SM) ?? metresToSm(metres);

@@ -10,7 +10,7 @@ import {
   typeIn,
 } from '../../../core/category/editor/draft';
 import { draftFaults, shownFaults } from '../../../core/category/editor/faults';
-import { hasValidLimits, MEASURES } from '../../../core/category/limits';
+import { hasValidLimits, limitOf, MEASURES } from '../../../core/category/limits';
 import { presetOf, PRESETS } from '../../../core/category/presets';
 import { rate } from '../../../core/category/rate';
 import { FLIGHT_CATEGORIES, STANDARD_RULES } from '../../../core/category/rules';
@@ -80,6 +80,11 @@ describe('VFR and MVFR', () => {
     ['a typed VFR stays', { 'VFR ceiling': '5000', 'MVFR ceiling': '2500' }, [5000, 2500]],
     ['visibility carries no ceiling', { 'VFR visibility': '8' }, [3000, 3000]],
   ])('%s', (_, texts, top) => expect(ceilings(edited(texts))).toEqual([...top, 1000, 500]));
+
+  it('leave alone a VFR limit that was saved apart from MVFR', () => {
+    const apart = openDraft(rulesOf({ ceilings: [5000, 3000, 1000, 500] }));
+    expect(ceilings(edited({ 'MVFR ceiling': '2500' }, apart))).toEqual([5000, 2500, 1000, 500]);
+  });
 
   it('follow a slip and its correction together', () => {
     expect(ceilings(edited({ 'MVFR ceiling': '2000' }, edited({ 'MVFR ceiling': '200' })))).toEqual([
@@ -152,6 +157,13 @@ describe('presets', () => {
   it.each(PRESETS)('$name is valid, and is recognised', (preset) => {
     expect(draftFaults(openDraft(preset.rules), METRIC)).toEqual([]);
     expect(presetOf(structuredClone(preset.rules))).toBe(preset);
+  });
+
+  it.each(PRESETS)('$name is nowhere laxer than the standard', ({ rules }) => {
+    for (const { category, measure } of FIELDS)
+      expect(limitOf(rules, category, measure)).toBeGreaterThanOrEqual(
+        limitOf(STANDARD_RULES, category, measure),
+      );
   });
 
   it('draw the European IFR line at 1,500 ft and 5 km', () => {

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { MAX_TYPED_LENGTH, readLimit } from '../../../core/category/editor/fieldUnits';
+import { readLimit } from '../../../core/category/editor/fieldUnits';
 import { MAX_LIMIT } from '../../../core/category/limits';
 import { metar } from '../reports/builders';
 import { IMPERIAL, METRIC } from './builders';
@@ -40,6 +40,10 @@ describe('a typed limit', () => {
     ['0.500', 'm', 'must be a whole number'],
     ['11/2', 'SM', '11/2 could mean 1 1/2 or 11 ÷ 2. Add the space, or use a decimal'],
     ['1,500', 'SM', '1,500 could mean 1.5 SM or 1,500 m. For miles, type 1.5'],
+    ['005', 'ft', '005 could mean 5 ft or 500 ft. Type it in full'],
+    ['800', 'km', 'must be 0–16.093 km. For 800 m, type 0.8'],
+    ['5 000', 'km', 'must be 0–16.093 km. For 5,000 m, type 5'],
+    ['20', 'km', 'must be 0–16.093 km'],
     ['300 m', 'ft', 'must be in feet'],
     ['5km', 'SM', 'must be in statute miles'],
     ['-1', 'ft', 'must be 0–20,000 ft'],
@@ -73,7 +77,7 @@ describe('a typed limit', () => {
 
   it('is refused unread when it is very long', () => {
     expect(read('1'.repeat(5_000_000), 'ft')).toEqual({
-      fault: `must be at most ${MAX_TYPED_LENGTH} characters`,
+      fault: 'must be at most 24 characters',
     });
   });
 

@@ -19,7 +19,9 @@ describe('the cause of a category', () => {
     ['4800 NSC', 'IFR: visibility 2.9 SM is below 3 SM'],
     ['M1/4SM VV001', 'LIFR: ceiling 100 ft is below 500 ft, and visibility <1/4 SM is below 1 SM'],
     ['10SM OVC030', 'MVFR: ceiling 3,000 ft is at or below 3,000 ft'],
-    ['10SM FEW020', 'VFR: no ceiling, and visibility 10+ SM is above 5 SM'],
+    ['10SM FEW020', 'VFR: no ceiling, visibility 10+ SM'],
+    ['7SM BKN045', 'VFR: ceiling 4,500 ft, visibility 7 SM'],
+    ['10SM', 'VFR: visibility 10+ SM'],
     ['////', 'No category: neither ceiling nor visibility was reported'],
   ])('of %s is "%s"', (groups, cause) => expect(explain(groups).cause).toBe(cause));
 
@@ -35,7 +37,7 @@ describe('the cause of a category', () => {
       'IFR: ceiling is just below 305 m',
     );
     expect(explain('5SM SKC', { visibilities: [eightKm, eightKm, 3, 1] }, metricFormat).cause).toBe(
-      'VFR: no ceiling, and visibility is just above 8 km',
+      'VFR: no ceiling, visibility 8 km',
     );
   });
 
@@ -94,7 +96,7 @@ describe('what a report leaves open', () => {
 
   it('is not claimed to be above the limit', () => {
     expect(explain('P6SM SKC', { visibilities: [8, 8, 3, 1] }).cause).toBe(
-      'VFR: no ceiling, and visibility is 6+ SM',
+      'VFR: no ceiling, visibility 6+ SM',
     );
   });
 });
