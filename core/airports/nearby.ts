@@ -5,8 +5,6 @@ import type { SqlDatabase } from '../storage/sql';
 import { AIRPORT_COLUMNS, type AirportRow, toAirport } from './rows';
 import type { NearbyAirport } from './types';
 
-export type { NearbyAirport };
-
 const NO_LIMIT = -1;
 
 // The inner query reads only the index. It sorts by the haversine, which grows with distance.

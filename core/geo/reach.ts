@@ -1,8 +1,8 @@
 // How far a circle on the globe reaches from its centre, in degrees.
+import { RADIANS_PER_DEGREE } from '../units/convert';
 import { distanceKm, type Position } from './greatCircle';
 
 const KM_PER_DEGREE = distanceKm({ lat: 0, lon: 0 }, { lat: 1, lon: 0 });
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** A circle that holds a pole reaches every longitude. */
 export function reachOf({ lat }: Position, radiusKm: number): { latDeg: number; lonDeg: number } {

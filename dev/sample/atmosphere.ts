@@ -1,6 +1,7 @@
 // A made-up atmosphere: smooth fields that drift east around the globe and slowly change.
 import { createNoise4D } from 'simplex-noise';
 import { DAY_MS, HOUR_MS } from '../../core/time/durations';
+import { RADIANS_PER_DEGREE } from '../../core/units/convert';
 import { chance } from './chance';
 import type { SampleStation } from './station';
 
@@ -20,7 +21,6 @@ export interface Air {
 let draws = 0;
 const noise = createNoise4D(() => chance(`atmosphere ${draws++}`));
 
-const RADIANS_PER_DEG = Math.PI / 180;
 const DRIFT_DEG_PER_HOUR = 0.45;
 const YEAR_MS = 365.25 * DAY_MS;
 const NORTHERN_MIDSUMMER_MS = 200 * DAY_MS;
@@ -36,8 +36,8 @@ function usualTempC({ lat, elevationFt }: SampleStation, time: number): number {
 }
 
 export function airAt(station: SampleStation, time: number): Air {
-  const lat = station.lat * RADIANS_PER_DEG;
-  const lon = (station.lon - (time / HOUR_MS) * DRIFT_DEG_PER_HOUR) * RADIANS_PER_DEG;
+  const lat = station.lat * RADIANS_PER_DEGREE;
+  const lon = (station.lon - (time / HOUR_MS) * DRIFT_DEG_PER_HOUR) * RADIANS_PER_DEGREE;
   const [x, y, z] = [Math.cos(lat) * Math.cos(lon), Math.cos(lat) * Math.sin(lon), Math.sin(lat)];
   /** Each `layer` is a field of its own, with about `detail` features in an Earth radius. */
   const field = (layer: number, detail: number): number =>
@@ -53,7 +53,7 @@ export function airAt(station: SampleStation, time: number): Air {
     dampness,
     instability: field(4, 8) + 0.15 * daytime + 0.2 * (0.6 - Math.abs(z)),
     daytime,
-    windDirDeg: Math.atan2(eastwardKt, northwardKt) / RADIANS_PER_DEG + 180,
+    windDirDeg: Math.atan2(eastwardKt, northwardKt) / RADIANS_PER_DEGREE + 180,
     windKt: Math.hypot(eastwardKt, northwardKt) * (1 + 0.5 * depression + 0.2 * daytime),
     tempC: usualTempC(station, time) + (4 - 3 * dampness) * daytime + 0.4 * northwardKt * z,
     pressureHpa: 1014 - depression * (8 + 26 * Math.abs(z)),

@@ -14,13 +14,12 @@ const ISSUED_AHEAD_MS = 20 * MINUTE_MS;
 const STEP_MS = 3 * HOUR_MS;
 const NOTABLE_WIND_CHANGE_KT = 6;
 
-const ICAO_KEYWORDS = ['TEMPO', 'TEMPO', 'PROB30 TEMPO', 'PROB40 TEMPO', 'PROB30'] as const;
 const TEMPORARY_KEYWORDS: Record<Style, readonly [string, ...string[]]> = {
   us: ['TEMPO', 'PROB30'],
   canada: ['TEMPO', 'TEMPO', 'PROB30', 'PROB40'],
   australia: ['INTER', 'TEMPO', 'PROB30'],
   metresPerSecond: ['TEMPO', 'TEMPO', 'PROB40 TEMPO'],
-  icao: ICAO_KEYWORDS,
+  icao: ['TEMPO', 'TEMPO', 'PROB30 TEMPO', 'PROB40 TEMPO', 'PROB30'],
 };
 
 /** A window that ends at midnight ends at hour 24 of the day before. */

@@ -1,4 +1,4 @@
-// Checks searches against the bundled database: npx tsx scripts/airports/checkSearches.ts <cases.jsonl>
+// Checks searches against the bundled database: npm run check:searches -- <cases.jsonl>
 // Each line is {"query", "airport", "within"}, where `within` is the worst place allowed.
 import { readFileSync } from 'node:fs';
 import * as v from 'valibot';

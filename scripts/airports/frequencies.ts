@@ -8,34 +8,37 @@ const LOWEST_MHZ = 108;
 const BEYOND_MHZ = 400;
 
 /** The first kind with a matching word wins. */
-const SPELLINGS = Object.entries({
-  NAV: 'ILS|VOR|VORTAC|DME|NDB|LOC|VOT',
-  ATIS: 'D?ATIS',
-  AWOS: 'AWOS|ASOS|AWIS|AWIB|AWSS|LWIS|WXAS',
-  TWR: 'TWR|TOWER|TORRE|TOUR|TURM',
-  RADIO: 'A G|AIR GROUND',
-  GND: 'GND|GROUND|GRND?|GRD|GNDC|GMC|SMC|GCCD',
-  DEL: 'CLD|DEL|DELIVERY|CLNC|CLEARANCE|CLR|DLV',
-  APRON: 'APRON|APN|RMP|RAMP|GTE',
-  AFIS: 'AFIS|AAS',
-  CTAF: 'CTAF|ATF|MF|MBZ|TIBA|TFC|TRFC|TRAFFIC|MULT|MULTICOM|SAFETY ?COMM?|A A|AIR TO AIR|AUTO ?INFO(RMATION)?',
-  UNICOM: 'UNIC|UNICOM',
-  'APP/DEP': 'A D|(APP|ARR) DEP',
-  APP: 'APP|APPR|APPROACH|APCH|ARR|ARRIVALS?|DIR|DIRECTOR|TCA|TMA|TML|TERMINAL',
-  DEP: 'DEP|DEPT|DEPARTURES?',
-  RADAR: 'RDR|RADAR|GCA|PAR|LARS',
-  CTR: 'CNTR|CTR|CEN|CENTRE|CENTER|ACC|ARTCC?|CONTROL|CTRL',
-  INFO: 'INFO?|INFORMATION|FIS|FIC|FIA|R?FSS|RCO',
-  OPS: 'OPS|OPERATIONS|POST|PTD',
-})
-  .concat([['RADIO', 'RDO|RADIO']])
-  .map(([kind, words]) => ({ kind: kind as FrequencyKind, pattern: new RegExp(`\\b(${words})\\b`) }));
+const SPELLINGS: [FrequencyKind, string][] = [
+  ['NAV', 'ILS|VOR|VORTAC|DME|NDB|LOC|VOT'],
+  ['ATIS', 'D?ATIS'],
+  ['AWOS', 'AWOS|ASOS|AWIS|AWIB|AWSS|LWIS|WXAS'],
+  ['TWR', 'TWR|TOWER|TORRE|TOUR|TURM'],
+  ['RADIO', 'A G|AIR GROUND'],
+  ['GND', 'GND|GROUND|GRND?|GRD|GNDC|GMC|SMC|GCCD'],
+  ['DEL', 'CLD|DEL|DELIVERY|CLNC|CLEARANCE|CLR|DLV'],
+  ['APRON', 'APRON|APN|RMP|RAMP|GTE'],
+  ['AFIS', 'AFIS|AAS'],
+  [
+    'CTAF',
+    'CTAF|ATF|MF|MBZ|TIBA|TFC|TRFC|TRAFFIC|MULT|MULTICOM|SAFETY ?COMM?|A A|AIR TO AIR|AUTO ?INFO(RMATION)?',
+  ],
+  ['UNICOM', 'UNIC|UNICOM'],
+  ['APP/DEP', 'A D|(APP|ARR) DEP'],
+  ['APP', 'APP|APPR|APPROACH|APCH|ARR|ARRIVALS?|DIR|DIRECTOR|TCA|TMA|TML|TERMINAL'],
+  ['DEP', 'DEP|DEPT|DEPARTURES?'],
+  ['RADAR', 'RDR|RADAR|GCA|PAR|LARS'],
+  ['CTR', 'CNTR|CTR|CEN|CENTRE|CENTER|ACC|ARTCC?|CONTROL|CTRL'],
+  ['INFO', 'INFO?|INFORMATION|FIS|FIC|FIA|R?FSS|RCO'],
+  ['OPS', 'OPS|OPERATIONS|POST|PTD'],
+  ['RADIO', 'RDO|RADIO'],
+];
+const PATTERNS = SPELLINGS.map(([kind, words]) => ({ kind, pattern: new RegExp(`\\b(${words})\\b`) }));
 
 const KINDS = Object.keys(FREQUENCY_KIND_NAMES);
 
 function kindIn(text: string): FrequencyKind | undefined {
   const words = text.toUpperCase().replace(/[^A-Z]+/g, ' ');
-  return SPELLINGS.find(({ pattern }) => pattern.test(words))?.kind;
+  return PATTERNS.find(({ pattern }) => pattern.test(words))?.kind;
 }
 
 function toFrequency(row: SourceRow<'airport-frequencies.csv'>): Frequency {

@@ -3,6 +3,7 @@ import { constantFrom, integer, oneof, sample, tuple } from 'fast-check';
 import { AIRPORT_COLUMNS, type AirportRow, toAirport } from '../../core/airports/rows';
 import type { Airport } from '../../core/airports/types';
 import { openBundledAirports } from '../../test/stand-ins/nodeDatabase';
+import { partsOf } from './names';
 
 /** In order of rank. */
 export async function allAirports(): Promise<Airport[]> {
@@ -12,7 +13,7 @@ export async function allAirports(): Promise<Airport[]> {
   return rows.map(toAirport);
 }
 
-const townOf = ({ city, name }: Airport): string => (city ?? name).split(/[(,/]/)[0]!.trim();
+const townOf = ({ city, name }: Airport): string => partsOf(city ?? name)[0]!;
 
 const WAYS_TO_ASK: ((airport: Airport) => string)[] = [
   ({ icao }) => icao,

@@ -1,7 +1,7 @@
 // One NOTAM as a briefing writes it, before it is filed under an airport, and its times.
 import type { Notam } from '../types';
 
-export type Validity = Pick<Notam, 'validFrom' | 'validTo' | 'permanent' | 'estimatedEnd'>;
+type Validity = Pick<Notam, 'validFrom' | 'validTo' | 'permanent' | 'estimatedEnd'>;
 
 export interface Notice extends Validity {
   number: string;

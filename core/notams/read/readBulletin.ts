@@ -14,6 +14,8 @@ interface Bulletin {
   unreadable: string[];
 }
 
+const openingOf = (text: string): string => text.slice(0, OPENING_LENGTH).split('\n')[0]!.trim();
+
 export function readBulletin(text: string): Bulletin {
   const notices: Notice[] = [];
   const unreadable: string[] = [];
@@ -22,13 +24,7 @@ export function readBulletin(text: string): Bulletin {
     const nextPlaces = notices.at(-1)?.locations ?? [];
     const notice = readFaa(piece, nextPlaces) ?? readIcao(piece, nextPlaces);
     if (notice) notices.push(notice);
-    else
-      unreadable.push(
-        piece.text
-          .slice(0, OPENING_LENGTH)
-          .replace(/\n[^]*/, '')
-          .trim(),
-      );
+    else unreadable.push(openingOf(piece.text));
   }
   return {
     notices: uniqBy(notices.reverse(), (notice) => JSON.stringify(notice)),

@@ -41,12 +41,14 @@ export function tafSections(body: Group[]): [Section, ...Section[]] {
       case 'becoming':
       case 'temporary': {
         const change = group.kind === 'becoming' ? 'BECMG' : 'TEMPO';
-        (isEmpty && section.change === 'PROB' ? section : open(change)).change = change;
+        if (isEmpty && section.change === 'PROB') section.change = change;
+        else open(change);
         break;
       }
       case 'probability':
-        (isEmpty && section.change === 'TEMPO' && !section.from ? section : open('PROB')).probability =
-          group.percent;
+        // TEMPO PROB30 is one change, like PROB30 TEMPO.
+        if (!isEmpty || section.change !== 'TEMPO' || section.from) open('PROB');
+        section.probability = group.percent;
         break;
       case 'window':
         if (inProse) break;
@@ -56,8 +58,10 @@ export function tafSections(body: Group[]): [Section, ...Section[]] {
         section.to = group.to;
         break;
       case 'wind':
+        if (inProse) break;
         // Wind comes first in a period, so after the sky it too shows a lost change group.
-        if (!inProse) (pastSky ? open('TEMPO') : section).groups.push(group);
+        if (pastSky) open('TEMPO');
+        section.groups.push(group);
         break;
       case 'visibility':
         if (!inProse) section.groups.push(group);
