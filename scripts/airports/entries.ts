@@ -1,17 +1,16 @@
-// Joins the source's files into one entry for each airport, in order of importance.
-import { groupBy, keyBy, sortBy, uniqBy } from 'es-toolkit';
+// One entry for each airport, with all its codes and names, in order of importance.
+import { partition, sortBy, uniqBy } from 'es-toolkit';
 import { CODE_KIND } from '../../core/airports/codeKinds';
 import type { Facilities } from '../../core/airports/facilities';
 import { foldCode } from '../../core/airports/search/fold';
 import type { Airport } from '../../core/airports/types';
-import { toFrequencies } from './frequencies';
 import { hasAirlines, importance, reportChance } from './importance';
+import { type JoinedField, joinFields } from './join';
 import { COUNTRY_INITIALS, keywordsOf, placeCodes, placeNames } from './names';
-import { longestRunwayFt, toRunways } from './runways';
+import { longestRunwayFt } from './runways';
 import { type Names, type SearchText, toSearchText } from './searchText';
-import { type Field, selectFields } from './select';
 import { servedCities } from './servedCities';
-import { numberOrNull, type Source, type SourceAirport, type SourceRow } from './source';
+import { numberOrNull, type Source } from './source';
 import { translationsOf } from './translations';
 
 export interface Entry extends Facilities {
@@ -21,30 +20,9 @@ export interface Entry extends Facilities {
   search: SearchText;
 }
 
-type Place = SourceRow<'countries.csv' | 'regions.csv'>;
-
-interface Joined {
-  field: Field;
-  airport: Airport;
-  facilities: Facilities;
-  country: Place;
-  region?: Place;
-}
-
-/** How the code of a country's "(unassigned)" region ends. */
-const UNASSIGNED = '-U-A';
-
-function degrees(row: SourceAirport, column: 'latitude_deg' | 'longitude_deg', limit: number): number {
-  const value = numberOrNull(row[column]);
-  if (value === null || Math.abs(value) > limit) {
-    throw new Error(`airports.csv gives ${row.ident} the ${column} "${row[column]}".`);
-  }
-  return value;
-}
-
 const isCode = (keyword: string): boolean => /^[A-Z0-9]{3,4}$/.test(keyword);
 
-function codesOf({ row, type, stationCodes }: Field): Entry['codes'] {
+function codesOf({ row, type, stationCodes }: JoinedField): Entry['codes'] {
   const codes = [
     ...stationCodes.map((code, index) => ({ code, kind: index ? CODE_KIND.station : CODE_KIND.key })),
     { code: foldCode(row.iata_code), kind: CODE_KIND.iata },
@@ -55,14 +33,8 @@ function codesOf({ row, type, stationCodes }: Field): Entry['codes'] {
   return uniqBy(codes, ({ code }) => code).filter(({ code }) => code);
 }
 
-function toAirport(
-  field: Field,
-  rank: number,
-  facilities: Facilities,
-  country: Place,
-  region?: Place,
-): Airport {
-  const { row, type, stationCodes } = field;
+function toAirport(field: JoinedField, rank: number): Airport {
+  const { row, type, stationCodes, country, region, lat, lon, runways } = field;
   if (!row.name) throw new Error(`airports.csv gives ${row.ident} no name.`);
   return {
     rank,
@@ -74,20 +46,19 @@ function toAirport(
     region: region?.name ?? null,
     country: country.code,
     countryName: country.name,
-    lat: degrees(row, 'latitude_deg', 90),
-    lon: degrees(row, 'longitude_deg', 180),
+    lat,
+    lon,
     elevationFt: numberOrNull(row.elevation_ft),
     type,
-    longestRunwayFt: type === 'heliport' ? null : longestRunwayFt(facilities.runways),
-    reportChance: reportChance(type, facilities),
+    longestRunwayFt: type === 'heliport' ? null : longestRunwayFt(runways),
+    reportChance: reportChance(field),
   };
 }
 
-function toEntry(
-  { field, airport, facilities, country, region }: Joined,
-  airlineAirports: readonly Airport[],
-): Entry {
-  const { row } = field;
+function toEntry(field: JoinedField, rank: number, served: string[]): Entry {
+  const { row, country, region, frequencies, runways } = field;
+  const airport = toAirport(field, rank);
+  const [namedCities, nearCities] = partition(served, (city) => row.name.includes(city));
   const codes = codesOf(field);
   const names: Names = {
     keywords: keywordsOf(row).filter((keyword) => !isCode(keyword)),
@@ -96,7 +67,8 @@ function toEntry(
     codes: codes.filter(({ kind }) => kind !== CODE_KIND.local).map(({ code }) => code),
     placeCodes: placeCodes(country.code, row.iso_region),
     translations: translationsOf(airport, keywordsOf(row)),
-    servedCities: servedCities(airport, airlineAirports),
+    namedCities,
+    nearCities,
   };
   const otherCodes = codes.filter(({ kind }) => kind > CODE_KIND.iata && kind < CODE_KIND.country);
   const otherNames = [
@@ -104,42 +76,14 @@ function toEntry(
     ...names.keywords,
     ...names.translations,
     ...names.regions.slice(1),
-    ...names.servedCities.map((city) => `Near ${city}`),
+    ...nearCities.map((city) => `Near ${city}`),
   ];
-  return { airport, ...facilities, codes, otherNames, search: toSearchText(airport, names) };
+  return { airport, frequencies, runways, codes, otherNames, search: toSearchText(airport, names) };
 }
 
 export function toEntries(source: Source): Entry[] {
-  const frequencyRows = groupBy(source.frequencies, (row) => row.airport_ref);
-  const runwayRows = groupBy(source.runways, (row) => row.airport_ref);
-  const countries = keyBy(source.countries, (row) => row.code);
-  const regions = keyBy(
-    source.regions.filter((row) => !row.code.endsWith(UNASSIGNED)),
-    (row) => row.code,
-  );
-
-  const fields = selectFields(source.airports, (id) => id in frequencyRows).map((field) => {
-    const facilities = {
-      frequencies: toFrequencies(frequencyRows[field.row.id] ?? []),
-      runways: toRunways(runwayRows[field.row.id] ?? []),
-    };
-    return { field, facilities, order: -importance(field, facilities), key: field.stationCodes[0] };
-  });
-  if (!fields.length) throw new Error('airports.csv holds no open airport with a code.');
-
-  const joined = sortBy(fields, ['order', 'key']).map(({ field, facilities }, index): Joined => {
-    const { ident, iso_country, iso_region } = field.row;
-    const country = countries[iso_country];
-    if (!country) throw new Error(`countries.csv lacks "${iso_country}", the country of ${ident}.`);
-    const region = regions[iso_region];
-    return {
-      field,
-      facilities,
-      country,
-      region,
-      airport: toAirport(field, index + 1, facilities, country, region),
-    };
-  });
-  const airlineAirports = joined.flatMap(({ field, airport }) => (hasAirlines(field) ? airport : []));
-  return joined.map((each) => toEntry(each, airlineAirports));
+  const fields = joinFields(source).map((field) => ({ ...field, order: -importance(field) }));
+  const ranked = sortBy(fields, ['order', ({ stationCodes }) => stationCodes[0]]);
+  const withAirlines = ranked.filter(hasAirlines);
+  return ranked.map((field, index) => toEntry(field, index + 1, servedCities(field, withAirlines)));
 }

@@ -1,16 +1,17 @@
 // The source often gives a large airport the suburb that it stands in: Taoyuan, not Taipei.
 import { uniq } from 'es-toolkit';
-import type { Airport } from '../../core/airports/types';
 import { distanceKm } from '../../core/geo/greatCircle';
-import { partsOf } from './names';
+import type { JoinedField } from './join';
 
 const SAME_CITY_KM = 50;
 
-/** The cities of the airline airports around a large one, except those that it is already named for. */
-export function servedCities(airport: Airport, airlineAirports: readonly Airport[]): string[] {
-  if (airport.type !== 'large') return [];
-  const cities = airlineAirports
-    .filter((other) => other.country === airport.country && distanceKm(airport, other) <= SAME_CITY_KM)
-    .flatMap((other) => partsOf(other.city ?? '')[0] ?? []);
-  return uniq(cities).filter((city) => !`${airport.name} ${airport.city}`.includes(city));
+/** The towns of the airline airports around a large one that are in its name, or at least as large as its own. */
+export function servedCities(field: JoinedField, withAirlines: readonly JoinedField[]): string[] {
+  if (field.type !== 'large') return [];
+  const towns = withAirlines
+    .filter((other) => other.country === field.country && distanceKm(field, other) <= SAME_CITY_KM)
+    .flatMap(({ town }) => town ?? [])
+    .filter(({ name }) => !field.row.municipality.includes(name))
+    .filter(({ name, fields }) => field.row.name.includes(name) || fields >= (field.town?.fields ?? 0));
+  return uniq(towns.map(({ name }) => name));
 }

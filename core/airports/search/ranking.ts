@@ -22,11 +22,15 @@ const TIER = {
   exactCode: 0,
   exactOtherCode: 100,
   codePrefix: 200,
-  nameStart: 300,
-  nameMiddle: 400,
-  placeStart: 500,
-  placeMiddle: 600,
-  none: 700,
+  /** Several words, each whole. One word alone is too often unfinished: "heath" is not Barkston Heath. */
+  nameWords: 300,
+  /** A large airport's region of several words. It follows the medium airports of that name: Santa Fe. */
+  joinedWords: 315,
+  nameStart: 400,
+  nameMiddle: 500,
+  placeStart: 600,
+  placeMiddle: 700,
+  none: 800,
 };
 const PER_SIZE = 10;
 /** A name typed in full yields only to large airports with the very same words: "Amsterdam Airport". */
@@ -34,6 +38,10 @@ const WHOLE_NAME = 2;
 
 const anywhere = (piece: string): Fragment => sql`instr(text, ${piece})`;
 const inName = (piece: string): Fragment => sql`instr(text, ${piece}) BETWEEN 1 AND name_length`;
+
+const wordStart = (word: string): string => ` ${word}`;
+const wholeWord = (word: string): string => ` ${word} `;
+const inCapitals = (word: string): string => wholeWord(word.toUpperCase());
 
 function codeScores(code: string): Fragment {
   return sql`
@@ -52,25 +60,26 @@ function textScores(words: readonly string[], among: Fragment): Fragment {
   // The longest word is the likeliest to rule a row out at once.
   const needles = uniq(words).sort((a, b) => b.length - a.length);
   const every = (test: (word: string) => Fragment): Fragment => joinSql(needles.map(test), 'AND');
-  const inCapitals = (word: string): string => ` ${word.toUpperCase()} `;
-  const starts = (has: typeof anywhere): Fragment =>
-    every((word) => sql`${has(` ${word}`)} OR ${has(inCapitals(word))}`);
-  const occurs = (has: typeof anywhere): Fragment =>
-    every((word) => sql`${has(matchesMidWord(word, words) ? word : ` ${word}`)} OR ${has(inCapitals(word))}`);
+  const hasEach = (has: typeof anywhere, pieceOf: (word: string) => string): Fragment =>
+    every((word) => sql`${has(pieceOf(word))} OR ${has(inCapitals(word))}`);
+  const anyPart = (word: string): string => (matchesMidWord(word, words) ? word : wordStart(word));
   const [a, b, c] = signatureOf(words);
   const phrase = `| ${words.join(' ')} |`;
-  const isWholeName = words.length > 1 ? sql`substr(text, 1, length(${phrase})) = ${phrase}` : sql`0`;
+  const ifSeveral = (test: Fragment): Fragment => (words.length > 1 ? test : sql`0`);
+  const isWholeName = ifSeveral(sql`substr(text, 1, length(${phrase})) = ${phrase}`);
 
   return sql`
     SELECT rank, iif(size > 0 AND ${isWholeName}, ${WHOLE_NAME}, size * ${PER_SIZE}) + CASE
-        WHEN ${starts(inName)} OR ${inName(inCapitals(words.join('')))} THEN ${TIER.nameStart}
-        WHEN ${occurs(inName)} THEN ${TIER.nameMiddle}
-        WHEN ${starts(anywhere)} THEN ${TIER.placeStart}
-        WHEN ${occurs(anywhere)} THEN ${TIER.placeMiddle}
+        WHEN ${ifSeveral(hasEach(inName, wholeWord))} THEN ${TIER.nameWords}
+        WHEN ${ifSeveral(inName(inCapitals(words.join(''))))} THEN ${TIER.joinedWords}
+        WHEN ${hasEach(inName, wordStart)} THEN ${TIER.nameStart}
+        WHEN ${inName(words.join(' '))} THEN ${TIER.nameMiddle}
+        WHEN ${hasEach(anywhere, wordStart)} THEN ${TIER.placeStart}
+        WHEN ${hasEach(anywhere, anyPart)} THEN ${TIER.placeMiddle}
         ELSE ${TIER.none} END
       + CASE
-        WHEN ${every((word) => inName(` ${word} `))} THEN NOT ${inName(phrase)}
-        WHEN ${every((word) => anywhere(` ${word} `))} THEN 2 + (NOT ${anywhere(phrase)})
+        WHEN ${every((word) => inName(wholeWord(word)))} THEN NOT ${inName(phrase)}
+        WHEN ${every((word) => anywhere(wholeWord(word)))} THEN 2 + (NOT ${anywhere(phrase)})
         ELSE 4 END AS score
     FROM search
     WHERE ${among} AND NOT ${a} & ~pairs_a AND NOT ${b} & ~pairs_b AND NOT ${c} & ~pairs_c
@@ -84,7 +93,7 @@ export async function rankMatches(db: SqlDatabase, text: string, limit: number):
   const words = foldWords(text);
   // Codes and large airports go first. A page of those that nothing smaller can beat spares the long scan:
   // its lower bound is then NULL, and SQLite reads no row.
-  const unbeatable = TIER.nameStart + (words.length > 1 ? WHOLE_NAME : PER_SIZE);
+  const unbeatable = words.length > 1 ? TIER.nameWords + WHOLE_NAME : TIER.nameStart + PER_SIZE;
   const smallerIfRoom = sql`
     size >= (SELECT 1 WHERE (SELECT count(DISTINCT rank) FROM leaders WHERE score <= ${unbeatable}) < ${limit})`;
   const scores = sql`

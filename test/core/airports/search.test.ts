@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { searchAirports } from '../../../core/airports/search/search';
 import { openBundledAirports } from '../../stand-ins/nodeDatabase';
-import { builtDatabase, field } from './sourceFiles';
+import { builtDatabase, field, runway } from './sourceFiles';
 
 const db = openBundledAirports();
 const codesFor = async (text, limit, database = db) =>
@@ -45,9 +45,50 @@ describe('the order of results', () => {
     ['an unfinished word that is also an abbreviation', 'london st', 'EGSS'],
     ["a small airport's whole name", 'gove airport', 'YPGV'],
     ["a small airport's whole name that a large one shares", 'amsterdam airport', 'EHAM'],
+    ["whole words that begin a large airport's words", 'san angelo', 'KSJT'],
+    ["a name that is also a large airport's region", 'santa fe', 'KSAF'],
+    ['a region of two words', 'north carolina', 'KCLT'],
+    ['a town beside a large airport', 'concord california', 'KCCR'],
+    ['the city in the name of an airport that stands in a suburb', 'bucharest', 'LROP'],
     ['a name with a word that it lacks', 'gatwick international', 'EGKK'],
   ])('puts first the airport meant by %s', async (_, text, icao) => {
     expect(await codesFor(text, 1)).toEqual([icao]);
+  });
+
+  it("runs from a name through a smaller airport's other name to scattered pieces of words", async () => {
+    const invented = builtDatabase({
+      airports: [
+        field(1, 'FYAA', { type: 'large_airport', name: 'Los Tilos Airport' }),
+        field(2, 'FYBB', { type: 'medium_airport', keywords: 'Port Tilos' }),
+        field(3, 'FYCC', { name: 'Port Tilos Strip' }),
+      ],
+    });
+    expect(await codesFor('port tilos', 5, invented)).toEqual(['FYCC', 'FYBB', 'FYAA']);
+  });
+
+  it('takes the second half of McMillan for a word only when it is typed in full', async () => {
+    const invented = builtDatabase({
+      airports: [
+        field(1, 'FYAA', { type: 'medium_airport', name: 'McMillan Field' }),
+        field(2, 'FYBB', { name: 'Millania Field' }),
+      ],
+    });
+    expect(await codesFor('mill', 5, invented)).toEqual(['FYBB', 'FYAA']);
+    expect(await codesFor('millan', 5, invented)).toEqual(['FYAA', 'FYBB']);
+  });
+
+  it('ranks parallel runways above longer ones that cross', async () => {
+    const ofSecond = { airport_ref: 2 };
+    const invented = builtDatabase({
+      airports: [field(1, 'FYAA'), field(2, 'FYBB')],
+      runways: [
+        runway('09', '27', 9000, 'ASP'),
+        runway('18', '36', 9000, 'ASP'),
+        runway('09L', '27R', 8000, 'ASP', ofSecond),
+        runway('09R', '27L', 8000, 'ASP', ofSecond),
+      ],
+    });
+    expect(await codesFor('namibia', 5, invented)).toEqual(['FYBB', 'FYAA']);
   });
 
   it('finds a large airport by the city that it serves', async () => {

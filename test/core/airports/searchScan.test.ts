@@ -9,25 +9,27 @@ import { openBundledAirports } from '../../stand-ins/nodeDatabase';
 const db = openBundledAirports();
 const airports = await allAirports();
 const stored = await db.all(`
-  SELECT text, substr(text, 1, name_length + 2) AS names, codes FROM search
+  SELECT text, lower(text) AS letters, substr(text, 1, name_length + 2) AS names, codes FROM search
   JOIN (SELECT rank, group_concat(code) AS codes FROM code GROUP BY rank) USING (rank) ORDER BY rank`);
+const allCodes = stored.map(({ codes }) => codes.split(','));
 
 /** What an airport sorts by, or null when it does not match. */
 function standing({ icao, iata, type, rank }, code, words) {
-  const { text, names, codes } = stored[rank - 1];
+  const { text, letters, names } = stored[rank - 1];
   if (code === icao || code === iata) return [0];
-  if (`,${codes},`.includes(`,${code},`)) return [1];
+  if (allCodes[rank - 1].includes(code)) return [1];
   if (icao.startsWith(code) || iata?.startsWith(code)) return [2];
-  if (!words.every((word) => text.toLowerCase().includes(word))) return null;
+  if (!words.every((word) => letters.includes(word))) return null;
 
-  const hasWord = (part, word) => part.split(' ').includes(word);
-  const starts = (part, word) =>
-    part.split(' ').some((each) => each.startsWith(word) || each === word.toUpperCase());
+  const hasWord = (part, word) => part.includes(` ${word} `);
+  const starts = (part, word) => part.includes(` ${word}`) || hasWord(part, word.toUpperCase());
   const occurs = (part, word) =>
     starts(part, word) || (part.includes(word) && !(words.length > 1 && /^\w\w?$/.test(word)));
+  const isJoined = words.length > 1 && hasWord(names, words.join('').toUpperCase());
   const tier = [
-    words.every((word) => starts(names, word)) || hasWord(names, words.join('').toUpperCase()),
-    words.every((word) => occurs(names, word)),
+    words.length > 1 && words.every((word) => hasWord(names, word) || hasWord(names, word.toUpperCase())),
+    words.every((word) => starts(names, word)) || isJoined,
+    names.includes(words.join(' ')),
     words.every((word) => starts(text, word)),
     words.every((word) => occurs(text, word)),
   ].indexOf(true);
@@ -40,6 +42,7 @@ function standing({ icao, iata, type, rank }, code, words) {
     .concat(true)
     .indexOf(true);
   const size = { large: 0, medium: 1 }[type] ?? 2;
+  if (tier === 1 && isJoined) return [3, size + 1, closeness + 5];
   const isWholeName = words.length > 1 && phrases(text)[0] === query;
   return size > 0 && isWholeName ? [3 + tier, 0, 2] : [3 + tier, size, closeness];
 }
@@ -49,7 +52,7 @@ function scan(text) {
   return airports
     .map((airport) => ({ icao: airport.icao, key: standing(airport, code, words)?.join() }))
     .filter(({ key }) => key)
-    .sort((a, b) => a.key.localeCompare(b.key))
+    .sort((a, b) => (a.key > b.key) - (a.key < b.key))
     .map(({ icao }) => icao);
 }
 
@@ -80,7 +83,13 @@ describe('search', () => {
       fc.asyncProperty(queries, fc.constantFrom(1, 5, 30, 200), async (text, limit) => {
         expect(await codesFor(text, limit)).toEqual(scan(text).slice(0, limit));
       }),
-      { numRuns: 200, examples: [['gove airport', 1]] },
+      {
+        numRuns: 200,
+        examples: [
+          ['gove airport', 1],
+          ['santa fe', 30],
+        ],
+      },
     );
   });
 
