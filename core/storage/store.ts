@@ -11,8 +11,8 @@ export interface Store extends SqlDatabase {
 }
 
 /** SQLite's words for a broken file, as opposed to a full disk or a passing fault. */
-export function tellsOfDamage(error: unknown): boolean {
-  return /malformed|not a database|no such (table|column)/.test(String(error));
+function tellsOfDamage(error: unknown): boolean {
+  return /malformed|not a database/.test(String(error));
 }
 
 export async function isDamaged(db: SqlDatabase): Promise<boolean> {

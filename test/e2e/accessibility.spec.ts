@@ -8,13 +8,13 @@ const tap = (page, name) => page.getByRole('button', { name }).first().tap();
 /** Audits the screen in light and dark, once it shows `text`. */
 async function audit(page, text) {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  // A sheet takes its role once it has faded in.
+  await expect(page.locator('[aria-modal]:not([role])')).toHaveCount(0);
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
     await page.evaluate(() => new Promise(requestAnimationFrame));
     const serious = await page.evaluate(async () => {
-      // Colours are in between while a sheet fades in.
-      const fades = document.getAnimations().filter(({ effect }) => effect.getTiming().iterations === 1);
-      await Promise.allSettled([...fades.map(({ finished }) => finished), new Promise(requestIdleCallback)]);
+      await new Promise(requestIdleCallback);
       const { violations } = await window.axe.run({ resultTypes: ['violations'] });
       return violations
         .filter(({ impact }) => impact === 'serious' || impact === 'critical')

@@ -1,7 +1,7 @@
 // The weather cache: its tables, and its file, which can always be rebuilt.
 import { migrate } from '../migrate';
 import type { DatabaseOpener, SqlDatabase } from '../sql';
-import { createStore, type Store, tellsOfDamage } from '../store';
+import { createStore, isDamaged, type Store } from '../store';
 
 export const CACHE_FILE_NAME = 'weather.db';
 
@@ -51,8 +51,9 @@ export function createCacheStore({ open, remove }: DatabaseOpener): Store {
       await migrate(db, MIGRATIONS);
       return db;
     } catch (error) {
+      const rebuild = !damaged && (await isDamaged(db));
       await db.close();
-      if (damaged || !tellsOfDamage(error)) throw error;
+      if (!rebuild) throw error;
       return openCache(true);
     }
   }
