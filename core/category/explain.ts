@@ -15,8 +15,6 @@ interface Explanation {
   caveats: string[];
 }
 
-type Conditions = Sky & Visibility;
-
 interface Rated {
   category: FlightCategory;
   rules: CategoryRules;
@@ -82,7 +80,11 @@ function visibilityCaveat(
   return `The report vouches for visibility only up to ${format.visibility(visibilitySm).text}; your limit is ${format.visibilityLimit(VFR.minVisibilitySm).text}.`;
 }
 
-export function explainRating(conditions: Conditions, rules: CategoryRules, format: Format): Explanation {
+export function explainRating(
+  conditions: Sky & Visibility,
+  rules: CategoryRules,
+  format: Format,
+): Explanation {
   const { category, partial } = rate(conditions, rules);
   if (category === 'UNKNOWN')
     return { cause: 'No category: neither ceiling nor visibility was reported', caveats: [] };

@@ -61,8 +61,11 @@ function asFraction(miles: number): string | null {
   return `${whole || ''} ${(miles - whole) * denominator}/${denominator}`.trim();
 }
 
+/** An odd figure stays in metres, since many read the point of 8.047 km as thousands. */
 function metricVisibility(metres: number): Quantity {
-  return metres < 5000 ? quantity(formatNumber(metres), 'm') : quantity(formatNumber(metres / 1000, 3), 'km');
+  return metres < 5000 || metres % 100 !== 0
+    ? quantity(formatNumber(metres), 'm')
+    : quantity(formatNumber(metres / 1000, 1), 'km');
 }
 
 /** Rounded down, so that 4,800 m never reads as the 3 SM that it falls short of. */

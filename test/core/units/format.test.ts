@@ -44,6 +44,14 @@ test.each([
   expect(formatWith({ visUnit: 'km' }).visibility(visibilitySm, visibilityBound).text).toBe(metric);
 });
 
+test.each([
+  [3, '4,828 m'],
+  [5, '8,047 m'],
+  [metresToSm(7500), '7.5 km'],
+])('a limit of %s SM is %s', (sm, text) => {
+  expect(formatWith({ visUnit: 'km' }).visibilityLimit(sm).text).toBe(text);
+});
+
 test('every reportable visibility and altimeter setting shows as it was reported', () => {
   const format = formatWith({ visUnit: 'km', pressureUnit: 'inHg' });
   for (let metres = 0; metres < 5000; metres += metres < 800 ? 50 : 100) {
