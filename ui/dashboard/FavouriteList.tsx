@@ -1,17 +1,18 @@
 // The favourites as a list that can be dragged into order.
-import { cloneElement, type ReactElement, useCallback, useMemo, useState } from 'react';
+import { cloneElement, type ReactElement, useCallback, useState } from 'react';
 import { type RefreshControlProps, StyleSheet, View } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import ReorderableList, { type ReorderableListReorderEvent } from 'react-native-reorderable-list';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { LocatedFavourite } from '../../core/favourites/locateFavourites';
 import { useNow } from '../../state/useNow';
 import type { Metars } from '../../state/weather/useLatest';
-import { size, space } from '../../theme';
+import { space } from '../../theme';
 import { usePageMargins, useTabBarEdges } from '../usePageMargins';
 import { FeedNotice } from '../weather/FeedNotice';
 import { FavouriteCard } from './FavouriteCard';
 import { useArranging } from './useArranging';
+import { useDragPan } from './useDragPan';
 
 const LIFTED = { opacity: 1 };
 const CARDS_ON_A_SCREEN = 6;
@@ -29,12 +30,21 @@ export function FavouriteList({ favourites, metars, refreshControl }: FavouriteL
   const tabBarTop = useTabBarEdges().upper;
   const arranging = useArranging();
   const now = useNow();
+
+  const lifted = useSharedValue(false);
+  const dragPan = useDragPan(lifted);
   const [dragging, setDragging] = useState(false);
+  // Besides pausing Android's pull, this redraws the list, which then drops a card that the finger has already left.
   const onGrab = useCallback(() => setDragging(true), []);
+  const onDragStart = useCallback(() => {
+    'worklet';
+    lifted.set(true);
+  }, [lifted]);
   const onDragEnd = useCallback(() => {
     'worklet';
+    lifted.set(false);
     scheduleOnRN(setDragging, false);
-  }, []);
+  }, [lifted]);
 
   // The list leaves a dropped card where it fell, so after a failed save it starts afresh from the stored order.
   const [failedDrops, setFailedDrops] = useState(0);
@@ -42,15 +52,6 @@ export function FavouriteList({ favourites, metars, refreshControl }: FavouriteL
     const moved = favourites[from];
     if (moved && !(await arranging.move(moved, to))) setFailedDrops((count) => count + 1);
   }
-
-  // Only over the handles: anywhere else, an active pan would take the touch from Android's pull to refresh.
-  const dragPan = useMemo(
-    () =>
-      Gesture.Pan()
-        .activeOffsetY([-10, 10])
-        .hitSlop({ right: 0, width: paddingHorizontal + size.target + space.xs }),
-    [paddingHorizontal],
-  );
 
   return (
     <>
@@ -76,6 +77,7 @@ export function FavouriteList({ favourites, metars, refreshControl }: FavouriteL
           />
         )}
         onReorder={reorder}
+        onDragStart={onDragStart}
         onDragEnd={onDragEnd}
         panGesture={dragPan}
         cellAnimations={LIFTED}

@@ -2,6 +2,7 @@
 import { describe, expect, jest, test } from '@jest/globals';
 import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 import { BackHandler, DeviceEventEmitter, Platform, RefreshControl } from 'react-native';
+import ReorderableList from 'react-native-reorderable-list';
 import { fixedReports } from '../../stand-ins/fixedReports';
 import { timeGroup } from '../../stand-ins/reportTimes';
 import { createStandInWeather } from '../../stand-ins/standInWeather';
@@ -55,6 +56,28 @@ describe('Dashboard', () => {
     await expectIn('airport-KSFO', /LIFR.*200/);
     expect(control().props.refreshing).toBe(false);
   });
+
+  if (Platform.OS === 'android') {
+    test('the drag takes a touch from the list only once a lifted card has moved', async () => {
+      await openDashboard(['KSFO']);
+      await expectOrder('KSFO');
+      const { panGesture, onDragStart, onDragEnd } = screen.UNSAFE_getByType(ReorderableList).props;
+      function takesTouch(movedPoints: number) {
+        const activate = jest.fn();
+        panGesture.handlers.onTouchesDown({ changedTouches: [{ absoluteY: 300 }] });
+        panGesture.handlers.onTouchesMove(
+          { changedTouches: [{ absoluteY: 300 + movedPoints }] },
+          { activate },
+        );
+        return activate.mock.calls.length > 0;
+      }
+      expect(takesTouch(80)).toBe(false);
+      await act(async () => onDragStart());
+      expect([3, -80].map(takesTouch)).toEqual([false, true]);
+      await act(async () => onDragEnd());
+      expect(takesTouch(80)).toBe(false);
+    });
+  }
 });
 
 test("a choice in the platform's picker changes the units on other screens", async () => {
