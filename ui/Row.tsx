@@ -20,11 +20,13 @@ export function Row({ label, hint, icon, children }: RowLabel & { children?: Rea
   return (
     <View style={styles.row}>
       {icon && <Icon glyph={icon} tone="accent" />}
-      <View style={styles.words}>
-        <Text tone="heading">{label}</Text>
-        {hint !== undefined && <Text variant="small">{hint}</Text>}
+      <View style={styles.body}>
+        <View style={hint === undefined ? styles.label : styles.words}>
+          <Text tone="heading">{label}</Text>
+          {hint !== undefined && <Text variant="small">{hint}</Text>}
+        </View>
+        {children ? <View style={styles.value}>{children}</View> : null}
       </View>
-      {children}
     </View>
   );
 }
@@ -97,7 +99,11 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: space.md,
   },
   inline: { minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  // With large text the value moves under a label rather than break it mid-word.
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
+  label: { maxWidth: '100%' },
   words: { flex: 1 },
+  value: { marginLeft: 'auto', flexDirection: 'row', alignItems: 'center', gap: space.md },
   track: { width: 50, height: 30, padding: 3, borderRadius: radius.pill, backgroundColor: colors.outline },
   trackOn: { backgroundColor: colors.accent },
   thumb: { width: 24, height: 24, borderRadius: radius.pill, backgroundColor: colors.card },

@@ -3,7 +3,7 @@ import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { radius, space, themedStyles, useColors } from '../theme';
-import { Button } from './Button';
+import { Button, ButtonRow } from './Button';
 import { Card } from './Card';
 import { type Glyph, Icon } from './Icon';
 import { Text } from './Text';
@@ -31,7 +31,11 @@ export function StateCard({ icon, title, message, children }: StateCardProps): R
           {message}
         </Text>
       </View>
-      {children ? <View style={styles.actions}>{children}</View> : null}
+      {children ? (
+        <View style={styles.actions}>
+          <ButtonRow>{children}</ButtonRow>
+        </View>
+      ) : null}
     </Card>
   );
 }
@@ -65,12 +69,5 @@ const useStyles = themedStyles((colors) => ({
   disc: { padding: space.betweenCards, borderRadius: radius.pill, backgroundColor: colors.accentTint },
   words: { gap: space.xs, width: '100%', maxWidth: 380 },
   centred: { textAlign: 'center' },
-  actions: {
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    gap: space.sm,
-    marginTop: space.xs,
-  },
+  actions: { maxWidth: '100%', marginTop: space.xs },
 }));

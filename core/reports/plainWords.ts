@@ -47,10 +47,18 @@ function listed(parts: string[]): string {
   return compact([parts.slice(0, -1).join(', '), parts.at(-1)]).join(' and ');
 }
 
+const COUNTABLE = /^(light |heavy )?(thunderstorm|sandstorm|dust storm|funnel cloud|tornado)/;
+
+/** "a thunderstorm, heavy rain and mist": the sentence has a "with" of its own. */
+function weatherWords(wx: string[]): string {
+  const parts = wx.flatMap((group) => describeWeather(group).split(' with '));
+  return listed(parts.map((part) => part.replace(COUNTABLE, 'a $&')));
+}
+
 /** "Overcast with light rain, 14 °C and a light wind from the south-west." Empty when nothing was reported. */
 export function inPlainWords(report: MetarReport, format: Format): string {
   const link = report.layers.some(({ cover }) => cover === 'VV') ? ' by ' : ' with ';
-  const outlook = compact([skyWords(report), listed(report.wx.map(describeWeather))]).join(link);
+  const outlook = compact([skyWords(report), weatherWords(report.wx)]).join(link);
   const temperature = report.tempC === null ? null : format.temperature(report.tempC).text;
   const sentence = listed(compact([outlook, temperature, windWords(report, format)]));
   return sentence && `${upperFirst(sentence)}.`;

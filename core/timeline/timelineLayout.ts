@@ -35,7 +35,8 @@ export function timelineLayout(
   width: number,
 ): TimelineLayout {
   const scale = { from: Math.min(now, taf.validFrom), to: taf.validTo, left: EDGE, right: width - EDGE };
-  let y = FLAG.height + LANE_GAP;
+  const nowMark = now < taf.validTo ? nowMarkAt(xOf(now, scale), width) : null;
+  let y = nowMark ? FLAG.height + LANE_GAP : EDGE;
   const nextLane = (name: keyof TafTimeline): Lane => {
     const lane = { y, height: timeline[name].length > 0 ? LANE_HEIGHTS[name] : 0 };
     if (lane.height > 0) y += lane.height + LANE_GAP;
@@ -46,6 +47,5 @@ export function timelineLayout(
     temporary: nextLane('temporary'),
     hazards: nextLane('hazards'),
   };
-  const nowMark = now < taf.validTo ? nowMarkAt(xOf(now, scale), width) : null;
   return { scale, lanes, axisY: y, nowMark };
 }

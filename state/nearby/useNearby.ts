@@ -37,10 +37,9 @@ export function useNearby(centre: Position | Airport, filter: NearbyFilter): Nea
   const weather = useNearestMetar(centre);
   const { around, reporting, latest } = weather;
   const atCentre = own ? reportingAmong([{ airport: own, distanceKm: 0, bearingDeg: 0 }], latest, now) : [];
-  const unfiltered = filter.hideHeliports ? around : closest.data;
-  const candidates = filter.withWeather ? around && reporting : unfiltered;
+  const candidates = filter.withWeather ? around && reporting : closest.data;
   return {
-    rows: candidates ? listed(candidates, filter) : null,
+    rows: candidates ? listed(candidates, filter.radiusKm) : null,
     readFailed: closest.isError || (around === null && weather.status === 'failed'),
     weather,
     lead: bestNearby([...atCentre, ...reporting], now),

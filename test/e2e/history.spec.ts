@@ -5,6 +5,7 @@ test('Acceptance check 12: History pruning', async ({ page, noaa }) => {
   const now = Date.UTC(2027, 2, 15, 12, 30);
   const earlier = now - 130 * MINUTE_MS;
   const reports = page.getByTestId('past-report');
+  const letPruningRun = () => page.clock.runFor('00:10');
   async function startAt(time: number) {
     noaa.now = () => time;
     await page.goto('about:blank');
@@ -17,6 +18,7 @@ test('Acceptance check 12: History pruning', async ({ page, noaa }) => {
   noaa.addMetar('EGLL', '24010KT 9999 OVC050 12/08 Q1015', { minutesAgo: 50 * 60 });
   await startAt(earlier);
   await expect(reports).toHaveText([/OVC050/]);
+  await letPruningRun();
   noaa.now = () => now;
   noaa.addMetar('EGLL', '24010KT 9999 OVC001 12/08 Q1015', { minutesAgo: 60 });
   await page.clock.setSystemTime(now);
@@ -32,7 +34,7 @@ test('Acceptance check 12: History pruning', async ({ page, noaa }) => {
   await expect(async () => {
     await startAt(now);
     await expect(reports).toHaveText([/OVC001/]);
-    await page.clock.runFor('00:10');
+    await letPruningRun();
 
     await startAt(earlier);
     expect(await page.getByRole('heading', { name: /^\d+ report/ }).textContent()).toBe('1 report');

@@ -160,15 +160,15 @@ test("an airport without a METAR shows its neighbour's, and takes no colour from
   await expect(page).toHaveURL(/airport\/EGLL/);
 });
 
-test('a fogged-in airport leads to alternates that report, and leaves the switch as it was', async ({
+test('a fogged-in airport leads to alternates that report, with their hazards, and leaves the switch as it was', async ({
   page,
   noaa,
 }) => {
   noaa.addMetar('EGLL', '00000KT 0200 FG VV001 09/09 Q1025');
-  noaa.addMetar('EGKK', '24005KT CAVOK 12/08 Q1025');
+  noaa.addMetar('EGKK', '24005KT 9999 TS FEW040CB 12/08 Q1025');
   await page.goto(`/airport/EGLL?noaa=${noaa.url}`);
   await button(page, 'Find an alternate').tap();
-  await expect(rows(page)).toHaveText([/EGKK.*VFR.*Longest runway/]);
+  await expect(rows(page)).toHaveText([/EGKK.*VFR.*Longest runway.*Thunderstorm/]);
 
   await rows(page).tap();
   await expect(page.getByTestId('detail-category')).toHaveText('VFR');
@@ -176,4 +176,6 @@ test('a fogged-in airport leads to alternates that report, and leaves the switch
   await openTab(page, 'Info');
   await button(page, 'Nearby').tap();
   await expect(rows(page)).toHaveCount(20);
+  await page.getByTestId('nearest-weather').tap();
+  await expect(page).toHaveURL(/airport\/EGKK/);
 });

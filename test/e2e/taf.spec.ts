@@ -13,8 +13,8 @@ test('shows an amended TAF as a timeline, as raw text and period by period', asy
     page.getByText(/^TAF AMD EGLL .* SCT045\sPROB30 TEMPO \S+ 4000 TSRA BKN012CB\sBECMG/),
   ).toBeVisible();
   await expect(page.getByTestId('taf-period')).toHaveText([
-    /^PrevailingNowFrom .*VFRWind240° at 10 ktVisibility6\+ SMCloudScattered 4,500 ft$/,
-    /^30% chance, temporarily.*IFRThunderstorm.*Broken 1,200 ft, cumulonimbus$/,
+    /^PrevailingNowVFRFrom .*Wind240° at 10 ktVisibility6\+ SMCloudScattered 4,500 ft$/,
+    /^30% chance, temporarilyIFR.*Thunderstorm.*Broken 1,200 ft, cumulonimbus$/,
     /^Becoming.*MVFR.*Broken 2,000 ft$/,
   ]);
 });

@@ -1,24 +1,20 @@
-// An airport in a list: two lines of words, its category, and room for a star. Tapping it opens the airport.
+// An airport in a list: its lines of words, and room for a mark and a star. Tapping it opens the airport.
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Verdict } from '../../core/category/verdict';
 import { space } from '../../theme';
 import { Touchable } from '../Touchable';
-import { CategoryBadge } from '../weather/CategoryBadge';
 import { openAirport } from './openAirport';
 
 interface AirportRowProps {
   icao: string;
-  /** The lines of words. */
+  /** The lines of words, of which the first is a BadgeLine. */
   children: ReactNode;
   before?: ReactNode;
-  /** No badge shows while it is loading. */
-  verdict?: Verdict;
   /** A control of its own, outside the row's touch area. */
   after?: ReactNode;
 }
 
-export function AirportRow({ icao, children, before, verdict, after }: AirportRowProps): ReactElement {
+export function AirportRow({ icao, children, before, after }: AirportRowProps): ReactElement {
   return (
     <View testID={`airport-${icao}`} style={styles.row}>
       <Touchable
@@ -28,7 +24,6 @@ export function AirportRow({ icao, children, before, verdict, after }: AirportRo
       >
         {before}
         <View style={styles.words}>{children}</View>
-        {verdict && verdict.gap !== 'loading' && <CategoryBadge verdict={verdict} />}
       </Touchable>
       {after ? <View style={styles.control}>{after}</View> : null}
     </View>
@@ -47,6 +42,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   beforeControl: { paddingRight: 0 },
-  words: { flex: 1, gap: 1 },
+  words: { flex: 1, gap: 2 },
   control: { alignSelf: 'flex-start', paddingTop: 1, paddingRight: space.xs },
 });

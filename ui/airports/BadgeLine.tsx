@@ -1,4 +1,4 @@
-// The first line of an airport's row, with its category at the end once that is known.
+// The first line of a row, with its category at the end once that is known.
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Verdict } from '../../core/category/verdict';
@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: space.sm,
-    marginBottom: space.xs,
+    marginBottom: 3,
   },
   // It adds no height to the line, so that no row moves under the thumb when the weather arrives.
   badge: { marginVertical: -space.xs },

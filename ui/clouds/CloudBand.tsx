@@ -41,7 +41,7 @@ function Cover({ band: { layer, path, baseY }, scene }: { band: Band; scene: Sky
   }
   if (layer.cover === 'VV') {
     return (
-      <G stroke={paint.cloudTop} strokeWidth={4} strokeLinecap="round" strokeDasharray={[64, 10, 28, 10]}>
+      <G stroke={paint.cloudTop} strokeWidth={4} strokeLinecap="round">
         {HAZE_RISES_PT.map((rise) => (
           <Line
             key={rise}
@@ -49,6 +49,8 @@ function Cover({ band: { layer, path, baseY }, scene }: { band: Band; scene: Sky
             x2={scene.right - 2}
             y1={baseY - rise}
             y2={baseY - rise}
+            // On phones an offset is dropped unless the dashes are set on the same element.
+            strokeDasharray={[64, 10, 28, 10]}
             strokeDashoffset={rise * 5}
           />
         ))}

@@ -2,6 +2,7 @@
 import { compact } from 'es-toolkit';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shortPlace } from '../../core/airports/place';
 import { type Airport, AIRPORT_TYPE_NAMES } from '../../core/airports/types';
 import type { Verdict } from '../../core/category/verdict';
 import { useNoteOpened } from '../../state/search/useRecentAirports';
@@ -33,9 +34,13 @@ function Identity({ airport, verdict }: { airport: Airport; verdict: Verdict }):
         {airport.name}
       </Text>
       <View style={styles.standing}>
-        <Text variant="secondary" maxFontSizeMultiplier={1.4} style={styles.facts}>
-          {`${AIRPORT_TYPE_NAMES[airport.type]} · Elevation ${elevation}`}
-        </Text>
+        <View accessible style={styles.facts}>
+          {[`${AIRPORT_TYPE_NAMES[airport.type]} · `, `Elevation ${elevation}`].map((fact) => (
+            <Text key={fact} variant="secondary" maxFontSizeMultiplier={1.4}>
+              {fact}
+            </Text>
+          ))}
+        </View>
         <CategoryBadge verdict={verdict} testID="detail-category" />
       </View>
     </View>
@@ -50,11 +55,13 @@ function Detail({ airport }: { airport: Airport }): ReactElement {
   const tafs = useTafs(sites);
   useNoteOpened(airport.icao);
   const refresh = useManualRefresh(metars.feed);
+  // The town and its state or country, as the header has no room for all three.
+  const place = shortPlace(airport).split(', ', 2).join(', ');
   return (
     <Page
       back
       title={airport.icao}
-      subtitle={compact([airport.iata, compact([airport.city, airport.countryName]).join(', ')]).join(' · ')}
+      subtitle={compact([airport.iata, place]).join(' · ')}
       actions={
         <>
           {refresh.button}
@@ -82,5 +89,6 @@ export function DetailScreen(): ReactElement {
 const styles = StyleSheet.create({
   identity: { paddingHorizontal: space.xs },
   standing: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  facts: { flex: 1 },
+  // Each wraps whole, so that no unit is left alone on a line.
+  facts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
 });

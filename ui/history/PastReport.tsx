@@ -7,8 +7,8 @@ import { formatAge } from '../../core/time/formatTime';
 import { useRules } from '../../state/user/useRules';
 import { useFormat } from '../../state/user/useSettings';
 import { space } from '../../theme';
+import { BadgeLine } from '../airports/BadgeLine';
 import { Text } from '../Text';
-import { CategoryBadge } from '../weather/CategoryBadge';
 import { Hazards } from '../weather/Hazards';
 import { MetarReading } from '../weather/MetarReading';
 
@@ -23,13 +23,12 @@ export const PastReport = memo(function PastReport({
   const format = useFormat();
   return (
     <View testID="past-report" style={styles.report}>
-      <View style={styles.header}>
+      <BadgeLine verdict={metarVerdict(report, useRules(), observedAt)}>
         <View accessible style={styles.when}>
           <Text variant="figure">{format.time(observedAt, now)}</Text>
           <Text variant="small">{formatAge(observedAt, now)}</Text>
         </View>
-        <CategoryBadge verdict={metarVerdict(report, useRules(), observedAt)} />
-      </View>
+      </BadgeLine>
       {status === 'decoded' && (
         <View style={styles.readings}>
           <MetarReading label="Ceiling" report={report} style={styles.reading} />
@@ -52,8 +51,14 @@ export const PastReport = memo(function PastReport({
 
 const styles = StyleSheet.create({
   report: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.betweenCards },
-  header: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  when: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
+  when: {
+    flexGrow: 1,
+    flexBasis: '55%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.sm,
+  },
   readings: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl, rowGap: space.sm },
   reading: { minWidth: '22%' },
 });

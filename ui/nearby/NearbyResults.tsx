@@ -1,5 +1,4 @@
 // What is around a known centre: the nearest weather, the filters and the list.
-import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { Airport } from '../../core/airports/types';
 import type { Position } from '../../core/geo/greatCircle';
@@ -24,22 +23,9 @@ interface NearbyResultsProps {
   onRefresh?(): unknown;
 }
 
-/** A link with `reporting`, as "Find an alternate" is, turns "With weather" on without making that the user's choice. */
-function useLinkedFilter(): ReturnType<typeof useNearbyFilter> {
-  const [filter, change] = useNearbyFilter();
-  if (!useLocalSearchParams().reporting) return [filter, change];
-  return [
-    { ...filter, withWeather: true },
-    (changed) => {
-      if ('withWeather' in changed) router.setParams({ reporting: undefined });
-      change(changed);
-    },
-  ];
-}
-
 export function NearbyResults({ choice, centre, onRefresh }: NearbyResultsProps): ReactElement {
   const format = useFormat();
-  const [filter, changeFilter] = useLinkedFilter();
+  const [filter, changeFilter] = useNearbyFilter();
   const { rows, readFailed, weather, lead, retry } = useNearby(centre, filter);
   const refresh = useManualRefresh({
     ...weather.feed,
@@ -67,6 +53,7 @@ export function NearbyResults({ choice, centre, onRefresh }: NearbyResultsProps)
                     key={nearby.airport.icao}
                     nearby={nearby}
                     verdict={weather.verdictOf(nearby.airport.icao)}
+                    report={weather.latest.get(nearby.airport.icao)?.report}
                     withRunway={from !== undefined}
                     format={format}
                   />

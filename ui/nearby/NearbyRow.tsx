@@ -1,9 +1,8 @@
-// An airport in Nearby: which way and how far, what there is to land on, and its category.
+// An airport in Nearby: which way and how far, what there is to land on, its category and its hazards.
 import { isEqual } from 'es-toolkit';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { NearbyAirport } from '../../core/airports/types';
-import type { Verdict } from '../../core/category/verdict';
 import { landingWords } from '../../core/nearby/words';
 import type { Format } from '../../core/units/format';
 import { formatDirection } from '../../core/units/quantities';
@@ -11,11 +10,11 @@ import { space } from '../../theme';
 import { AirportRow } from '../airports/AirportRow';
 import { BadgeLine } from '../airports/BadgeLine';
 import { Text } from '../Text';
+import { CurrentHazards, type RatedMetar } from '../weather/Hazards';
 import { BearingArrow } from './BearingArrow';
 
-interface NearbyRowProps {
+interface NearbyRowProps extends RatedMetar {
   nearby: NearbyAirport;
-  verdict: Verdict;
   withRunway: boolean;
   format: Format;
 }
@@ -23,6 +22,7 @@ interface NearbyRowProps {
 // Compared by value: each step of a refresh makes new verdicts, and few of them differ.
 export const NearbyRow = memo(function NearbyRow({
   nearby,
+  report,
   verdict,
   withRunway,
   format,
@@ -53,6 +53,7 @@ export const NearbyRow = memo(function NearbyRow({
         {airport.name}
       </Text>
       {landing !== null && <Text variant="small">{landing}</Text>}
+      <CurrentHazards report={report} verdict={verdict} />
     </AirportRow>
   );
 }, isEqual);

@@ -7,9 +7,11 @@ import type { Nearby } from '../../state/nearby/useNearby';
 import { useFormat } from '../../state/user/useSettings';
 import { space } from '../../theme';
 import { BadgeLine } from '../airports/BadgeLine';
+import { openAirport } from '../airports/openAirport';
 import { Card } from '../Card';
 import { LoadingCard } from '../StateCard';
 import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 import { Hazards } from '../weather/Hazards';
 import { ObservedLine } from '../weather/ObservedLine';
 import { NeighbourLabel } from './NeighbourLabel';
@@ -34,7 +36,7 @@ export function NearestWeather({
   }
   const { report, airport } = lead;
   const own = airport.icao === from?.icao;
-  return (
+  const card = (
     <Card testID="nearest-weather" style={styles.card}>
       <BadgeLine verdict={own ? weather.verdictOf(airport.icao) : undefined}>
         <Text variant="section" role="heading" aria-level={2}>
@@ -49,6 +51,8 @@ export function NearestWeather({
       {!own && <NeighbourLabel neighbour={lead} from={from} answeredWithinKm={weather.answeredWithinKm} />}
     </Card>
   );
+  // The centre is not in the list, so this card is the way back to it.
+  return own ? <Touchable onPress={() => openAirport(airport.icao)}>{card}</Touchable> : card;
 }
 
 const styles = StyleSheet.create({ card: { gap: space.sm } });

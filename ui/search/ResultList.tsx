@@ -25,17 +25,24 @@ const keyOf = ({ airport }: SearchMatch): string => airport.icao;
 export function ResultList({ matches, matchedText, onEndReached, children }: ResultListProps): ReactElement {
   const list = useRef<FlashListRef<SearchMatch>>(null);
   const highlight = useMemo(() => highlighter(matchedText), [matchedText]);
-  const { verdictOf, feed } = useMetars(useMemo(() => matches.map(({ airport }) => airport), [matches]));
+  const { latest, verdictOf, feed } = useMetars(
+    useMemo(() => matches.map(({ airport }) => airport), [matches]),
+  );
   useLayoutEffect(() => list.current?.scrollToTop(), [matchedText]);
 
   // Stable, so that a keystroke redraws no row.
   const renderItem = useCallback<ListRenderItem<SearchMatch>>(
     ({ item, index }) => (
       <CardSlice index={index} count={matches.length}>
-        <ResultRow match={item} highlight={highlight} verdict={verdictOf(item.airport.icao)} />
+        <ResultRow
+          match={item}
+          highlight={highlight}
+          report={latest.get(item.airport.icao)?.report}
+          verdict={verdictOf(item.airport.icao)}
+        />
       </CardSlice>
     ),
-    [matches.length, highlight, verdictOf],
+    [matches.length, highlight, latest, verdictOf],
   );
 
   return (

@@ -10,6 +10,7 @@ import { AirportRow } from '../airports/AirportRow';
 import { BadgeLine } from '../airports/BadgeLine';
 import { StarButton } from '../airports/StarButton';
 import { Text } from '../Text';
+import { CurrentHazards, type RatedMetar } from '../weather/Hazards';
 
 interface WordsProps {
   match: SearchMatch;
@@ -71,11 +72,12 @@ export function ResultWords({ verdict, ...words }: WordsProps & { verdict?: Verd
   );
 }
 
-export function ResultRow(props: WordsProps & { verdict: Verdict }): ReactElement {
+export function ResultRow({ report, ...props }: WordsProps & RatedMetar): ReactElement {
   const { airport } = props.match;
   return (
     <AirportRow icao={airport.icao} after={<StarButton airport={airport} />}>
       <ResultWords {...props} />
+      <CurrentHazards report={report} verdict={props.verdict} />
     </AirportRow>
   );
 }

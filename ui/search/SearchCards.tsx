@@ -18,7 +18,7 @@ interface Choosing {
   onChoose(text: string): void;
 }
 
-function Choices({ texts, onChoose }: Choosing & { texts: string[] }): ReactElement[] {
+function choices(texts: string[], onChoose: Choosing['onChoose']): ReactElement[] {
   return texts.map((text) => <Button key={text} label={text} onPress={() => onChoose(text)} />);
 }
 
@@ -29,7 +29,7 @@ export function StartCard({ onChoose }: Choosing): ReactElement {
       title="Find an airport"
       message={`Type ${MIN_QUERY_LENGTH} or more characters of an ICAO or IATA code, a name or a place. It works offline too.`}
     >
-      <Choices texts={EXAMPLES} onChoose={onChoose} />
+      {choices(EXAMPLES, onChoose)}
     </StateCard>
   );
 }
@@ -52,10 +52,10 @@ export function NoMatchCard({ spellings, onChoose }: Choosing & { spellings: str
       </Text>
       <View style={styles.choices}>
         <Text variant="secondary">Did you mean</Text>
-        <Choices
-          texts={spellings.map((spelling) => spelling.split(' ').map(upperFirst).join(' '))}
-          onChoose={onChoose}
-        />
+        {choices(
+          spellings.map((spelling) => spelling.split(' ').map(upperFirst).join(' ')),
+          onChoose,
+        )}
       </View>
     </Card>
   );

@@ -9,9 +9,9 @@ import { describeChange, describeInterval, periodRows } from '../../core/timelin
 import { useRules } from '../../state/user/useRules';
 import { useFormat } from '../../state/user/useSettings';
 import { font, radius, space } from '../../theme';
+import { BadgeLine } from '../airports/BadgeLine';
 import { Tag, TagRow } from '../Tag';
 import { Text } from '../Text';
-import { CategoryBadge } from '../weather/CategoryBadge';
 import { Hazards } from '../weather/Hazards';
 
 const RAIL_PT = 5;
@@ -42,17 +42,18 @@ export function Period({ listed, expired, now }: PeriodProps): ReactElement {
         </Svg>
       </View>
       <View style={styles.body}>
-        <View style={styles.header}>
-          <View accessible style={styles.titles}>
-            <TagRow>
-              <Text variant="figure">{describeChange(period)}</Text>
-              {inForce && <Tag label="Now" tone="accent" />}
-            </TagRow>
-            <Text variant="control" tone="muted">
-              {openEnded ? `From ${format.time(period.from, now)}` : describeInterval(period, now, format)}
-            </Text>
-          </View>
-          <CategoryBadge verdict={ratedVerdict(rating, expired)} />
+        <View>
+          <BadgeLine verdict={ratedVerdict(rating, expired)}>
+            <View style={styles.title}>
+              <TagRow>
+                <Text variant="figure">{describeChange(period)}</Text>
+                {inForce && <Tag label="Now" tone="accent" />}
+              </TagRow>
+            </View>
+          </BadgeLine>
+          <Text variant="control" tone="muted">
+            {openEnded ? `From ${format.time(period.from, now)}` : describeInterval(period, now, format)}
+          </Text>
         </View>
         <Hazards conditions={period} />
         <View style={styles.facts}>
@@ -80,8 +81,7 @@ const styles = StyleSheet.create({
   period: { flexDirection: 'row', gap: space.md, padding: space.lg },
   rail: { width: RAIL_PT, borderRadius: radius.pill, overflow: 'hidden' },
   body: { flex: 1, gap: space.sm },
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: space.sm },
-  titles: { flexGrow: 1, flexBasis: '66%' },
+  title: { flexGrow: 1, flexBasis: '55%' },
   facts: { gap: space.xs },
   fact: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   label: { minWidth: LABEL_COLUMN_PT },

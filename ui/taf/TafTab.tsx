@@ -69,19 +69,19 @@ interface AnsweredProps {
 function Answered({ airport, taf, feed }: AnsweredProps): ReactElement {
   const now = useNow();
   const standing = tafStanding(airport.icao, taf, now, useFormat());
+  const expired = standing?.state === 'expired';
   return (
     <>
       {standing && (
         <Notice {...NOTICE_LOOKS[standing.state]} title={standing.title} detail={standing.detail} />
       )}
-      {taf?.status === 'decoded' ? (
-        <DecodedTaf taf={taf} expired={standing?.state === 'expired'} now={now} />
-      ) : (
-        <>
-          {taf && <RawTaf raw={taf.raw} />}
-          <NearestTaf airport={airport} ownFeed={feed} />
-        </>
-      )}
+      {taf &&
+        (taf.status === 'decoded' ? (
+          <DecodedTaf taf={taf} expired={expired} now={now} />
+        ) : (
+          <RawTaf raw={taf.raw} />
+        ))}
+      {(taf?.status !== 'decoded' || expired) && <NearestTaf airport={airport} ownFeed={feed} />}
     </>
   );
 }

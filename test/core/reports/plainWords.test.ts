@@ -14,6 +14,7 @@ test.each([
     'Overcast with light rain, 14 °C and a light wind from the south-west.',
   ],
   ['00000KT 0100 FG VV001 03/03', 'Sky hidden by fog, 3 °C and calm air.'],
+  ['2000 +TSRA BR BKN010CB', 'Mostly cloudy with a thunderstorm, heavy rain and mist.'],
   ['36035G50KT CAVOK', 'No low cloud and a gale from the north, gusting to 50 kt.'],
   ['VRB02KT 10SM', 'A light wind.'],
   ['Q1013', ''],
