@@ -9,7 +9,7 @@ import { RULES } from './user/useRules';
 import { userValueQuery } from './user/userValue';
 import { SETTINGS } from './user/useSettings';
 
-export type Startup =
+type Startup =
   { state: 'starting' } | { state: 'failed'; retry(): void } | { state: 'ready'; runtime: Runtime };
 
 /**

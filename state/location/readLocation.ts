@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import type { Position } from '../../core/geo/greatCircle';
 import { MINUTE_MS, SECOND_MS } from '../../core/time/durations';
 
-export type LocationAccess = 'granted' | 'undetermined' | 'denied' | 'off';
+type LocationAccess = 'granted' | 'undetermined' | 'denied' | 'off';
 
 const RECENT_MS = 5 * MINUTE_MS;
 /** expo-location sets no limit of its own. */

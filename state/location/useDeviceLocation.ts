@@ -7,7 +7,7 @@ import type { Position } from '../../core/geo/greatCircle';
 import { SECOND_MS } from '../../core/time/durations';
 import { readAccess, readFreshPosition, readRecentPosition } from './readLocation';
 
-export type LocationStatus = 'asking' | 'denied' | 'off' | 'locating' | 'noFix' | 'located';
+type LocationStatus = 'asking' | 'denied' | 'off' | 'locating' | 'noFix' | 'located';
 
 export interface DeviceLocation {
   status: LocationStatus;

@@ -22,7 +22,7 @@ export function useIsFavourite(icao: string): boolean {
 }
 
 /** Each resolves to whether the list was saved. */
-export interface FavouriteActions {
+interface FavouriteActions {
   add(airport: Airport): Promise<boolean>;
   /** Moves a favourite, or puts a removed one back. */
   place(favourite: LocatedFavourite, position?: number): Promise<boolean>;

@@ -6,7 +6,7 @@ import { useShowToast } from '../../state/toast';
 import { useFavouriteActions } from '../../state/user/useFavourites';
 import { lightImpact } from '../haptics';
 
-export interface Placed {
+interface Placed {
   favourite: LocatedFavourite;
   position: number;
 }
