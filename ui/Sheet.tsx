@@ -38,10 +38,10 @@ export function Sheet({ visible, title, closeLabel = 'Done', onClose, children }
         />
         <View style={styles.sheet} onAccessibilityEscape={onClose}>
           <View style={styles.header}>
-            <Text variant="name" role="heading" style={styles.title}>
+            <Text variant="name" role="heading" maxFontSizeMultiplier={1.3} style={styles.title}>
               {title}
             </Text>
-            <Button kind="link" label={closeLabel} onPress={onClose} />
+            <Button kind="link" label={closeLabel} onPress={onClose} style={styles.close} />
           </View>
           <ScrollView
             tabIndex={0}
@@ -75,5 +75,6 @@ const useStyles = themedStyles((colors) => ({
     paddingBottom: space.sm,
   },
   title: { flex: 1 },
+  close: { maxWidth: '45%' },
   content: { gap: space.betweenCards, paddingHorizontal: space.lg, paddingTop: space.xs },
 }));
