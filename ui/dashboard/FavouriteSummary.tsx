@@ -6,14 +6,12 @@ import type { LocatedFavourite } from '../../core/favourites/locateFavourites';
 import { freshnessOf } from '../../core/reports/freshness';
 import type { MetarReport } from '../../core/reports/types';
 import { formatAge } from '../../core/time/formatTime';
-import { MISSING } from '../../core/units/quantities';
-import { useFormat } from '../../state/user/useSettings';
 import { size, space } from '../../theme';
 import { Divider } from '../Card';
-import { Reading } from '../Reading';
 import { Text } from '../Text';
 import { CategoryBadge } from '../weather/CategoryBadge';
 import { Hazards } from '../weather/Hazards';
+import { MetarReading } from '../weather/MetarReading';
 
 export interface FavouriteSummaryProps {
   favourite: LocatedFavourite;
@@ -27,20 +25,18 @@ const ONE_ROW_WIDTH = 370;
 
 /** Dashes hold the place while loading, so that cards do not jump when the weather arrives. */
 function Readings({ report }: { report: MetarReport | null }): ReactElement {
-  const format = useFormat();
   const { width, fontScale } = useWindowDimensions();
   const column = (percent: number): ViewStyle => ({
     minWidth: `${width / fontScale < ONE_ROW_WIDTH ? 48 : percent}%`,
   });
-  const visibility = report ? format.visibility(report.visibilitySm, report.visibilityBound) : MISSING;
   return (
     <>
       <Divider />
       <View style={styles.readings}>
-        <Reading label="Wind" quantity={report ? format.wind(report) : MISSING} style={column(32)} />
-        <Reading label="Visibility" quantity={visibility} style={column(21)} />
-        <Reading label="Ceiling" quantity={report ? format.ceiling(report) : MISSING} style={column(21)} />
-        <Reading label="Temp" quantity={format.temperature(report?.tempC ?? null)} style={column(13)} />
+        <MetarReading label="Wind" report={report} style={column(32)} />
+        <MetarReading label="Visibility" report={report} style={column(21)} />
+        <MetarReading label="Ceiling" report={report} style={column(21)} />
+        <MetarReading label="Temp" report={report} style={column(13)} />
       </View>
     </>
   );
