@@ -6,7 +6,7 @@ import type { Latest, MetarReport, TafReport } from '../../core/reports/types';
 import { readLatest, type ReportKinds } from '../../core/storage/cache/reports';
 import { useNow } from '../useNow';
 import { useRules } from '../user/useRules';
-import { useCached } from './useCached';
+import { type CachedQuery, useCached } from './useCached';
 import { type Feed, sitesKey, useFeed } from './useFeed';
 
 export interface LatestReports<Report> {
@@ -17,20 +17,21 @@ export interface LatestReports<Report> {
 
 const NOTHING_YET = new Map<string, never>();
 
+export function latestQuery<Kind extends keyof ReportKinds>(
+  kind: Kind,
+  sites: readonly WeatherSite[],
+): CachedQuery<Map<string, Latest<ReportKinds[Kind]>>> {
+  const airports = sites.map(({ icao }) => icao);
+  return { subject: kind, key: sitesKey(sites), read: ({ cache }) => readLatest(cache, kind, airports) };
+}
+
 function useLatest<Kind extends keyof ReportKinds>(
   kind: Kind,
   sites: readonly WeatherSite[],
 ): LatestReports<ReportKinds[Kind]> {
-  const { data: latest = NOTHING_YET, isError } = useCached({
-    subject: kind,
-    key: useMemo(() => sitesKey(sites), [sites]),
-    read: ({ cache }) =>
-      readLatest(
-        cache,
-        kind,
-        sites.map(({ icao }) => icao),
-      ),
-  });
+  const { data: latest = NOTHING_YET, isError } = useCached(
+    useMemo(() => latestQuery(kind, sites), [kind, sites]),
+  );
   const dataFrom = useMemo(
     () => Math.max(0, ...Array.from(latest.values(), ({ askedAt }) => askedAt)) || null,
     [latest],
