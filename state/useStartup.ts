@@ -1,5 +1,5 @@
 // Starts the runtime and loads what the first screen cannot be drawn without.
-import { memoize } from 'es-toolkit';
+import { memoize, noop } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 import { followDevice } from './device';
 import { createRuntime, type Runtime } from './runtime';
@@ -8,6 +8,8 @@ import { FAVOURITES } from './user/useFavourites';
 import { RULES } from './user/useRules';
 import { userValueQuery } from './user/userValue';
 import { SETTINGS } from './user/useSettings';
+import { preloadCached } from './weather/useCached';
+import { latestQuery } from './weather/useLatest';
 
 type Startup =
   { state: 'starting' } | { state: 'failed'; retry(): void } | { state: 'ready'; runtime: Runtime };
@@ -18,12 +20,18 @@ type Startup =
  */
 const runtimeOf = memoize(createRuntime);
 
-async function loadPreferences(runtime: Runtime): Promise<Runtime> {
+async function loadDashboard(runtime: Runtime): Promise<void> {
+  const favourites = await runtime.queryClient.ensureQueryData(userValueQuery(FAVOURITES, runtime));
+  await preloadCached(latestQuery('metar', favourites), runtime);
+}
+
+async function loadFirstScreen(runtime: Runtime): Promise<Runtime> {
   const { queryClient } = runtime;
-  void queryClient.prefetchQuery(userValueQuery(FAVOURITES, runtime));
   await Promise.all([
     queryClient.ensureQueryData(userValueQuery(SETTINGS, runtime)),
     queryClient.ensureQueryData(userValueQuery(RULES, runtime)),
+    // If this fails, the Dashboard says so and the other screens still open.
+    loadDashboard(runtime).catch(noop),
   ]);
   return runtime;
 }
@@ -35,7 +43,7 @@ export function useStartup(services: Services): Startup {
   useEffect(() => {
     function attempt(): void {
       runtimeOf(services)
-        .then(loadPreferences)
+        .then(loadFirstScreen)
         .then(
           (runtime) => setStartup({ state: 'ready', runtime }),
           () => setStartup({ state: 'failed', retry: attempt }),

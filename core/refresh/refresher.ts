@@ -13,7 +13,7 @@ const RESERVE_REQUESTS = 3;
 
 export type RefreshFailure = SourceFailure | 'storage';
 
-export interface RefreshOptions {
+interface RefreshOptions {
   /** Ask even for what was answered in the last five minutes. */
   force?: boolean;
   /** Gives up on batches not yet sent. Those under way are still stored. */

@@ -4,7 +4,7 @@ import { MINUTE_MS } from '../time/durations';
 const BURST_REQUESTS = 15;
 const REFILL_MS = MINUTE_MS / 45;
 
-export interface RequestBudget {
+interface RequestBudget {
   /** How many requests could go at once. */
   available(): number;
   /** Spends one request and returns 0, or returns how many milliseconds to wait for one. */

@@ -1,7 +1,7 @@
 // How far an observation can still be trusted.
 import { HOUR_MS, MINUTE_MS } from '../time/durations';
 
-export type Freshness = 'fresh' | 'stale' | 'tooOld';
+type Freshness = 'fresh' | 'stale' | 'tooOld';
 
 export const STALE_AFTER_MS = 90 * MINUTE_MS;
 export const TOO_OLD_AFTER_MS = 3 * HOUR_MS;

@@ -25,7 +25,7 @@ export interface ReportTexts {
   movements(icao: string): Promise<FlightMovement[] | null>;
 }
 
-export interface StandInWeather extends WeatherSource {
+interface StandInWeather extends WeatherSource {
   fault: SourceFailure | 'hang' | null;
   readonly calls: { name: keyof WeatherSource; codes: readonly string[] }[];
 }

@@ -10,7 +10,7 @@ export interface NoaaOptions {
   userAgent: string;
 }
 
-export interface NoaaResponse {
+interface NoaaResponse {
   /** Null when NOAA answers that it has nothing. */
   body: Uint8Array | null;
   sourceTime: number | null;
