@@ -60,6 +60,7 @@ const useStyles = themedStyles((colors) => ({
     flexGrow: 1,
     minHeight: size.target,
     minWidth: size.target,
+    maxWidth: '100%',
     alignItems: 'center',
     justifyContent: 'center',
     // Slim enough for Airport Detail's five to share a line at 320 points.

@@ -3,10 +3,7 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { type Colors, typeScale, type TypeVariant, useColors } from '../theme';
 
-export type Tone = keyof Pick<
-  Colors,
-  'heading' | 'body' | 'muted' | 'accent' | 'onAccent' | 'caution' | 'danger'
->;
+type Tone = keyof Pick<Colors, 'heading' | 'body' | 'muted' | 'accent' | 'onAccent' | 'caution' | 'danger'>;
 
 interface TextProps extends NativeTextProps {
   variant?: TypeVariant;

@@ -1,8 +1,9 @@
 // Names for what a report says of the sky.
+import { upperFirst } from 'es-toolkit';
 import type { Format } from '../units/format';
 import type { ClearSky, CloudCover, CloudLayer } from './types';
 
-export const COVER_NAMES: Record<CloudCover, string> = {
+const COVER_NAMES: Record<CloudCover, string> = {
   FEW: 'Few',
   SCT: 'Scattered',
   BKN: 'Broken',
@@ -10,7 +11,7 @@ export const COVER_NAMES: Record<CloudCover, string> = {
   VV: 'Vertical visibility',
 };
 
-export const CLOUD_TYPE_NAMES = { CB: 'cumulonimbus', TCU: 'towering cumulus' } as const;
+const CLOUD_TYPE_NAMES = { CB: 'cumulonimbus', TCU: 'towering cumulus' } as const;
 
 export const CLEAR_SKY_NAMES: Record<ClearSky, string> = {
   CAVOK: 'No significant cloud',
@@ -22,7 +23,8 @@ export const CLEAR_SKY_NAMES: Record<ClearSky, string> = {
 
 /** "Broken 800 ft", "Scattered 4,500 ft, cumulonimbus", "Overcast, height unknown" */
 export function describeLayer({ cover, baseFtAgl, type }: CloudLayer, format: Format): string {
-  const amount = cover ? COVER_NAMES[cover] : 'Cloud';
   const height = baseFtAgl === null ? ', height unknown' : ` ${format.height(baseFtAgl).text}`;
-  return `${amount}${height}${type === 'none' ? '' : `, ${CLOUD_TYPE_NAMES[type]}`}`;
+  const kind = type === 'none' ? null : CLOUD_TYPE_NAMES[type];
+  if (!cover) return `${upperFirst(kind ?? 'cloud')}${height}`;
+  return `${COVER_NAMES[cover]}${height}${kind ? `, ${kind}` : ''}`;
 }

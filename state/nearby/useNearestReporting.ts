@@ -17,9 +17,9 @@ import { useNow } from '../useNow';
 import { type LatestReports, type Metars, useMetars, useTafs } from '../weather/useLatest';
 
 /** A position, or an airport, which is then no neighbour of its own. */
-export type Centre = Position & { icao?: string };
+type Centre = Position & { icao?: string };
 
-export interface NearestReporting<Report> {
+interface NearestReporting<Report> {
   /** `none` is the source's word that nothing in range reports; `failed` is not knowing. */
   status: 'found' | 'loading' | 'none' | 'failed';
   /** Null unless found. */

@@ -2,12 +2,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
 import type { Airport } from '../../core/airports/types';
+import { shownCode } from '../../core/info/shownCode';
 import { useAirport } from '../../state/useAirport';
 import { Page, PageScroll } from '../Page';
 import { NotFound } from '../shell/NotFound';
 import { ReadFailedCard } from '../StateCard';
-
-const MAX_SHOWN_CHARACTERS = 12;
 
 export function LinkedAirport({
   screen: Screen,
@@ -17,10 +16,9 @@ export function LinkedAirport({
   const code = String(useLocalSearchParams().icao ?? '');
   const { data: airport, isError, refetch } = useAirport(code);
   if (airport) return <Screen key={airport.icao} airport={airport} />;
-  const shownCode = code.slice(0, MAX_SHOWN_CHARACTERS).toUpperCase();
-  if (airport === null) return <NotFound title={`No airport has the code ${shownCode}`} />;
+  if (airport === null) return <NotFound title={`No airport has the code ${shownCode(code)}`} />;
   return (
-    <Page title={shownCode} back>
+    <Page title={shownCode(code)} back>
       <PageScroll>{isError && <ReadFailedCard what="the airport list" onRetry={refetch} />}</PageScroll>
     </Page>
   );

@@ -2,6 +2,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { QuestionIcon } from 'phosphor-react-native/src/icons/Question';
 import { type ReactElement, useState } from 'react';
+import { shownCode } from '../../core/info/shownCode';
 import { useDeviceLocation } from '../../state/location/useDeviceLocation';
 import { useAirport } from '../../state/useAirport';
 import { Button } from '../Button';
@@ -10,8 +11,6 @@ import { AirportChooser } from './AirportChooser';
 import { LocationCard } from './LocationCard';
 import { type CentreChoice, NearbyPage } from './NearbyPage';
 import { NearbyResults } from './NearbyResults';
-
-const MAX_SHOWN_CHARACTERS = 8;
 
 function AroundDevice({ choice }: { choice: CentreChoice }): ReactElement {
   const location = useDeviceLocation({ ask: true });
@@ -51,7 +50,7 @@ export function NearbyScreen(): ReactElement {
   const code = String(useLocalSearchParams().from ?? '').trim();
   const [choosing, setChoosing] = useState(false);
   const choice: CentreChoice = {
-    code: code.slice(0, MAX_SHOWN_CHARACTERS).toUpperCase() || null,
+    code: shownCode(code) || null,
     chooseAirport: () => setChoosing(true),
     chooseDevice: () => router.setParams({ from: undefined, reporting: undefined }),
   };

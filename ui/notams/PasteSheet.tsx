@@ -7,6 +7,7 @@ import { useDraft } from '../../state/notams/useDraft';
 import type { PastedNotams } from '../../state/notams/usePaste';
 import { space, typeScale } from '../../theme';
 import { Button, ButtonRow } from '../Button';
+import { Footnote } from '../Section';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 import { TextField } from '../TextField';
@@ -51,9 +52,9 @@ export function PasteSheet({ icao, visible, replacing, onSubmit, onClose }: Past
 
   return (
     <Sheet visible={visible} title="Paste NOTAMs" closeLabel="Close" onClose={onClose}>
-      <Text variant="secondary">
+      <Footnote>
         {`One NOTAM or a whole bulletin, in ICAO or FAA format. Those for ${icao} ${replacing ? 'replace your earlier paste' : 'are kept on this device'}.`}
-      </Text>
+      </Footnote>
       <TextField
         label="NOTAM text"
         placeholder={`A0123/27 NOTAMN\nA) ${icao} B) … C) …\nE) …`}

@@ -14,7 +14,7 @@ test.each([
   ['9999 NCD', 'Sky clear', /^NCD: an automatic sensor/],
   ['9999', 'Sky not reported', /There may be a ceiling/],
   ['0100 FG VV///', 'Height unknown', /Vertical visibility, height unknown.*There may be a ceiling/],
-  ['9999 BKN020 //////CB', null, /Cloud, height unknown, cumulonimbus\.$/],
+  ['9999 BKN020 //////CB', null, /Cumulonimbus, height unknown\.$/],
   ['9999 BKN020', null, null],
 ])('%s reads %s', (groups, headline, caption) => {
   expect(skyWords(metar(groups), format)).toEqual({

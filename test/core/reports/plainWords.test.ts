@@ -36,3 +36,10 @@ test('the decoded table says what was not reported, and never calls an unreporte
     Altimeter: 'Not reported',
   });
 });
+
+test('a storm cloud of unknown cover and height is named first', () => {
+  expect(decodedRows(report('AUTO 9999 BKN/// //////CB'), format)).toContainEqual({
+    label: 'Cloud',
+    lines: ['Broken, height unknown', 'Cumulonimbus, height unknown'],
+  });
+});
