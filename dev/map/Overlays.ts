@@ -1,6 +1,5 @@
 // What Leaflet draws over the land: markers, the route and the user, each on the copy of the world in view.
-import { memoize } from 'es-toolkit';
-import { icon, type Icon, layerGroup, type Map as LeafletMap, Marker, polyline } from 'leaflet';
+import { layerGroup, type Map as LeafletMap, Marker, polyline } from 'leaflet';
 import type { Position } from '../../core/geo/greatCircle';
 import { longitudeNear } from '../../core/map/mercator';
 import { type MapMarker, MARKER_SIZES } from '../../core/map/types';
@@ -8,15 +7,10 @@ import { type Appearance, size } from '../../theme';
 import { MAP_COLORS, ROUTE_WIDTH_POINTS } from '../../theme/mapColors';
 import { markerSvg, type Sign, signSvg } from '../../ui/map/markerDrawing';
 import { markerLevel, SIGN_LEVEL } from '../../ui/map/markerImages';
+import { blankIcon, draw } from './drawings';
 
 /** Leaflet adds a marker's height on screen to its z-index, so levels must be further apart than that. */
 const Z_PER_LEVEL = 100_000;
-
-/** The drawing that the phone's image files are rendered from. A browser that is offline could not fetch those. */
-const urlOf = memoize((svg: string) => URL.createObjectURL(new Blob([svg], { type: 'image/svg+xml' })));
-
-const iconOf = (svg: string, points: number): Icon =>
-  icon({ iconUrl: urlOf(svg), iconSize: [points, points] });
 
 export class Overlays {
   private readonly pins = layerGroup();
@@ -44,8 +38,7 @@ export class Overlays {
       const shown = this.airports.get(marker.icao);
       if (shown?.marker === marker) continue;
       const pin = shown?.pin ?? this.addAirport(marker);
-      const element = pin.getElement() as HTMLImageElement;
-      if (shown) element.src = urlOf(markerSvg(marker));
+      const element = draw(pin, markerSvg(marker));
       if (marker.selected !== shown?.marker.selected) pin.setZIndexOffset(markerLevel(marker) * Z_PER_LEVEL);
       element.dataset.testid = `marker-${marker.icao}`;
       element.setAttribute('aria-label', marker.label);
@@ -57,13 +50,12 @@ export class Overlays {
   /** Returns the function that takes the sign away again. */
   showSign(sign: Sign, position: Position, appearance: Appearance): () => void {
     const pin = new Marker(this.inView(position), {
-      icon: iconOf(signSvg(sign, appearance), size.target),
+      icon: blankIcon(size.target),
       zIndexOffset: SIGN_LEVEL * Z_PER_LEVEL,
-      alt: sign === 'user' ? 'Your position' : '',
       interactive: false,
       keyboard: false,
     });
-    this.pins.addLayer(pin);
+    draw(pin.addTo(this.pins), signSvg(sign, appearance));
     return () => void this.pins.removeLayer(pin);
   }
 
@@ -74,8 +66,10 @@ export class Overlays {
   }
 
   private addAirport(marker: MapMarker): Marker {
-    const picture = iconOf(markerSvg(marker), MARKER_SIZES[marker.type]);
-    return new Marker(this.inView(marker), { icon: picture, alt: marker.icao, autoPanOnFocus: false })
+    return new Marker(this.inView(marker), {
+      icon: blankIcon(MARKER_SIZES[marker.type]),
+      autoPanOnFocus: false,
+    })
       .on('click', () => this.onPress(marker.icao))
       .on('keypress', ({ originalEvent: { key } }) => {
         if (key === 'Enter' || key === ' ') this.onPress(marker.icao);

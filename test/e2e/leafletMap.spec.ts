@@ -7,7 +7,7 @@ test('markers show their pictures, take a tap beside them, and stay put while th
 }) => {
   await page.goto('/map?lat=37.62&lon=-122.38&zoom=12.5&weather=fixed');
   const marker = page.getByTestId('marker-KSFO');
-  await expect(marker).toHaveJSProperty('naturalWidth', 26);
+  await expect(marker).toHaveCSS('width', '26px');
   const place = await centreOf(marker);
 
   await openTab(page, 'Settings');
@@ -24,6 +24,6 @@ test('land and markers are drawn when the map is first opened offline', async ({
   await expect(page.getByTestId('detail-category')).toHaveText('IFR');
   await context.setOffline(true);
   await openTab(page, 'Map');
-  await expect(page.getByTestId(/^marker-/).first()).not.toHaveJSProperty('naturalWidth', 0);
+  await expect(page.getByTestId(/^marker-/).first()).toHaveCSS('background-image', /^url\("data:image/);
   await expect(page.getByTestId('map').locator('canvas').first()).toBeVisible();
 });
