@@ -79,10 +79,7 @@ function carryAlong(draft: Draft, rules: CategoryRules, measure: Measure): Categ
   const rise = (category: FlightCategory): number =>
     limit(category) - limitOf(draft.filled, category, measure);
   if (rise('VFR') !== 0 && untouched('MVFR')) return withLimit(rules, 'MVFR', measure, limit('VFR'));
-  // A VFR limit that was saved apart from MVFR's is the pilot's own choice, and must not drop unasked.
-  const together = limitOf(draft.filled, 'VFR', measure) === limitOf(draft.filled, 'MVFR', measure);
-  if (rise('MVFR') < 0 && untouched('VFR') && together)
-    return withLimit(rules, 'VFR', measure, limit('MVFR'));
+  if (rise('MVFR') < 0 && untouched('VFR')) return withLimit(rules, 'VFR', measure, limit('MVFR'));
   return rules;
 }
 

@@ -81,9 +81,9 @@ describe('VFR and MVFR', () => {
     ['visibility carries no ceiling', { 'VFR visibility': '8' }, [3000, 3000]],
   ])('%s', (_, texts, top) => expect(ceilings(edited(texts))).toEqual([...top, 1000, 500]));
 
-  it('leave alone a VFR limit that was saved apart from MVFR', () => {
+  it('meet again when MVFR is lowered, though they were saved apart', () => {
     const apart = openDraft(rulesOf({ ceilings: [5000, 3000, 1000, 500] }));
-    expect(ceilings(edited({ 'MVFR ceiling': '2500' }, apart))).toEqual([5000, 2500, 1000, 500]);
+    expect(ceilings(edited({ 'MVFR ceiling': '2500' }, apart))).toEqual([2500, 2500, 1000, 500]);
   });
 
   it('follow a slip and its correction together', () => {
