@@ -26,6 +26,8 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    // The user's data stays on the device, and Android would otherwise copy it to Google Drive.
+    allowBackup: false,
     adaptiveIcon: {
       backgroundImage: './assets/brand/adaptive-background.png',
       foregroundImage: './assets/brand/adaptive-foreground.png',
