@@ -3,7 +3,7 @@ import { compact, upperFirst } from 'es-toolkit';
 import { compassPoint } from '../units/compass';
 import type { Format } from '../units/format';
 import type { ClearSky, CloudCover, MetarReport, Sky, Wind } from './types';
-import { describeWeather } from './weatherWords';
+import { describeWeather, listed } from './weatherWords';
 
 /** Thickest first. */
 const COVERS: [CloudCover, string][] = [
@@ -41,10 +41,6 @@ function windWords({ windKt, gustKt, windDirDeg }: Wind, format: Format): string
   const strength = WIND_STRENGTHS.find(([fromKt]) => windKt >= fromKt)?.[1];
   const direction = strength && windDirDeg !== null ? ` from the ${compassPoint(windDirDeg)}` : '';
   return `${strength ?? 'calm air'}${direction}${gustKt === null ? '' : `, gusting to ${format.speed(gustKt).text}`}`;
-}
-
-function listed(parts: string[]): string {
-  return compact([parts.slice(0, -1).join(', '), parts.at(-1)]).join(' and ');
 }
 
 const COUNTABLE = /^(light |heavy )?(thunderstorm|sandstorm|dust storm|funnel cloud|tornado)/;

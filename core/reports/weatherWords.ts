@@ -47,7 +47,7 @@ const IDIOMS = new Map([
   ['PRFG', 'fog over part of the airfield'],
 ]);
 
-function listed(words: string[]): string {
+export function listed(words: string[]): string {
   return words.length > 1 ? `${words.slice(0, -1).join(', ')} and ${words.at(-1)}` : words.join('');
 }
 

@@ -50,7 +50,7 @@ function projectCoast(ring: LonLat[]): Outline {
 }
 
 export const worldOutlines = once((): Outlines => {
-   
+  // Required here, so that its 750 KB are not evaluated at launch.
   const atlas: Atlas = require('world-atlas/countries-50m.json');
   const rings = feature(atlas, atlas.objects.land).features.flatMap(({ geometry }) =>
     geometry.type === 'MultiPolygon' ? geometry.coordinates.flat() : [],
