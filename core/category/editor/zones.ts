@@ -55,16 +55,23 @@ export function scalesFor(rules: CategoryRules, { width, height }: Size): Scales
   };
 }
 
+/** In the upright arm of the zone's L, or else in its level arm. */
+function placeName(name: Size, outer: Point, inner: Point, width: number): Box | null {
+  if (inner.x - outer.x >= name.width && outer.y >= name.height) {
+    return { ...name, x: (outer.x + inner.x - name.width) / 2, y: Math.min(LANE_PT, outer.y - name.height) };
+  }
+  if (outer.y - inner.y < name.height || width - outer.x < name.width) return null;
+  return { ...name, x: (outer.x + width - name.width) / 2, y: (outer.y + inner.y - name.height) / 2 };
+}
+
 /** The L between two corners, each the bottom left of a rectangle that reaches the plot's top right. */
 function zoneBetween(category: FlightCategory, outer: Point, inner: Point, width: number): Zone {
   const around = (corner: Point): Point[] => [{ x: corner.x, y: 0 }, corner, { x: width, y: corner.y }];
-  const name = labelSize(category);
-  const fits = inner.x - outer.x >= name.width && outer.y >= LANE_PT + name.height;
   return {
     category,
     outline: [...around(outer), ...around(inner).reverse()],
     edge: around(outer),
-    nameBox: fits ? { ...name, x: (outer.x + inner.x - name.width) / 2, y: LANE_PT } : null,
+    nameBox: placeName(labelSize(category), outer, inner, width),
   };
 }
 

@@ -4,6 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { dotsOf } from '../../../core/category/editor/dots';
 import { effectsOn } from '../../../core/category/editor/effects';
 import { scalesFor, ticksOf, zonesOf } from '../../../core/category/editor/zones';
+import { PRESETS } from '../../../core/category/presets';
 import { categoryAt } from '../../../core/category/rate';
 import { STANDARD_RULES } from '../../../core/category/rules';
 import { march, metar } from '../reports/builders';
@@ -40,9 +41,12 @@ describe('zones', () => {
     );
   });
 
-  it('are all named and ticked under the standard rules, and drop a tick that would touch another', () => {
+  it.each(PRESETS)('are all named under the $name preset', ({ rules }) => {
+    expect(compact(zonesOf(rules, PLOT).map(({ nameBox }) => nameBox))).toHaveLength(4);
+  });
+
+  it('are all ticked under the standard rules, and drop a tick that would touch another', () => {
     const ticked = (rules) => ticksOf(rules, 'ceiling', PLOT).map(({ value }) => value);
-    expect(compact(zonesOf(STANDARD_RULES, PLOT).map(({ nameBox }) => nameBox))).toHaveLength(4);
     expect(ticked(STANDARD_RULES)).toEqual([1000, 3000, 500, Infinity]);
     expect(ticked(LOWERED_IFR)).toEqual([700, 3000, Infinity]);
   });
