@@ -1,5 +1,5 @@
 // Chooses the airports to draw: filter, rank, thin, then add those that are always drawn.
-import { uniqBy } from 'es-toolkit';
+import { groupBy, uniqBy } from 'es-toolkit';
 import type { AirportType } from '../airports/types';
 import { SEVERITY } from '../category/rules';
 import { areaOf, widened, within } from './area';
@@ -70,15 +70,24 @@ function reportingFirst(sites: readonly MapSite[], weather: MapWeather): MapSite
   });
 }
 
+/** Those that `certain` leaves room for. Worse weather may overlap them by half, or a grey waypoint would hide its fog. */
+function uncovered(
+  sites: readonly MapSite[],
+  certain: readonly MapSite[],
+  { plan: { spacing }, weather }: View,
+): MapSite[] {
+  const severityOf = ({ icao }: MapSite): number =>
+    SEVERITY[weather.outlookOf(icao).verdict.category] || SEVERITY.VFR;
+  return Object.values(groupBy(clearOf(certain, sites, spacing / 2), severityOf)).flatMap((equals) => {
+    const noBetter = certain.filter((site) => severityOf(site) >= severityOf(equals[0]!));
+    return clearOf(noBetter, equals, spacing);
+  });
+}
+
 /** In order of importance, so that markers that stay keep their order. */
 export function chooseSites(view: View): MapSite[] {
-  const {
-    viewport,
-    plan: { spacing },
-    filter,
-    candidates,
-    weather,
-  } = view;
+  const { viewport, filter, candidates, weather } = view;
+  const { spacing } = view.plan;
   const drawn = areaOf(viewport, OVERSCAN_POINTS);
   const reach = widened(drawn, REACH_IN_SPACINGS * spacing);
   const onTheWay = matching(within(reach, candidates.corridor), view).filter(
@@ -91,6 +100,6 @@ export function chooseSites(view: View): MapSite[] {
 
   // These only cover their neighbours, so starring or selecting an airport moves nothing else.
   const certain = uniqBy(candidates.pinned.concat(matching(candidates.favourites, view)), ({ icao }) => icao);
-  const sites = within(drawn, certain).concat(clearOf(certain, within(drawn, kept), spacing));
+  const sites = within(drawn, certain).concat(uncovered(within(drawn, kept), certain, view));
   return sites.slice(0, MAX_MARKERS).sort((a, b) => a.rank - b.rank);
 }

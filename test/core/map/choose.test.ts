@@ -53,6 +53,15 @@ describe('of airports too close to be told apart', () => {
   });
 });
 
+test.each([
+  ['MVFR', 'no report', { NEAR: MVFR, HUBB: null }, ['HUBB', 'NEAR']],
+  ['IFR', 'VFR', { NEAR: IFR, HUBB: VFR }, ['HUBB', 'NEAR']],
+  ['IFR', 'IFR', { NEAR: IFR, HUBB: IFR }, ['HUBB']],
+  ['VFR', 'no report', { NEAR: VFR, HUBB: null }, ['HUBB']],
+])('a waypoint hides only weather that is no worse: %s beside %s', (_, __, answers, drawn) => {
+  expect(chosen({ pool: [hub, site('NEAR', 0, 2)], pinned: [hub], answers })).toEqual(drawn);
+});
+
 test('a filter hides a favourite that does not match, but not the selected airport', () => {
   expect(
     chosen({ filter: ONLY_POOR, favourites: [hub], pinned: [far], answers: { HUBB: VFR, FARR: VFR } }),
