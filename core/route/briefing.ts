@@ -3,7 +3,8 @@ import { maxBy } from 'es-toolkit';
 import { gapVerdict, type Verdict } from '../category/verdict';
 import { gravityOf, isUnanswered, type MapWeather } from '../map/outlook';
 import { counted, type Coverage, type Statement } from '../map/tally';
-import type { Passing } from './corridor';
+import type { Format } from '../units/format';
+import { type Passing, SAME_KM } from './corridor';
 import type { Route } from './planRoute';
 
 interface Briefing {
@@ -73,4 +74,19 @@ export function briefRoute(route: Route, weather: MapWeather, failed: boolean): 
       caution: doubts.length > 0,
     },
   };
+}
+
+/** "Departure", "80 km along, 12 km off", or "8 km from KPAO" beyond either end. */
+export function describePlace(
+  { site, alongKm, offKm }: Passing,
+  { waypoints, lengthKm }: Route,
+  format: Format,
+): string {
+  const [along, off] = [format.distance(alongKm).text, format.distance(offKm).text];
+  const stop = waypoints.findIndex(({ icao }) => icao === site.icao);
+  if (stop === 0) return 'Departure';
+  if (stop > 0) return `${along} · ${stop === waypoints.length - 1 ? 'Destination' : 'Waypoint'}`;
+  if (alongKm < SAME_KM) return `${off} from ${waypoints[0]!.icao}`;
+  if (alongKm > lengthKm - SAME_KM) return `${off} from ${waypoints.at(-1)!.icao}`;
+  return `${along} along, ${off} off`;
 }

@@ -11,7 +11,7 @@ import { KM_PER_NM } from '../units/convert';
 export const CORRIDOR_KM = 25 * KM_PER_NM;
 const STEP_KM = 50;
 /** Distances that differ by less are the same, as when a leg is flown out and back. */
-const SAME_KM = 0.01;
+export const SAME_KM = 0.01;
 
 export type Leg = [from: MapSite, to: MapSite];
 

@@ -2,8 +2,8 @@
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
-import { briefRoute } from '../../core/route/briefing';
-import { CORRIDOR_KM, type Passing } from '../../core/route/corridor';
+import { briefRoute, describePlace } from '../../core/route/briefing';
+import { CORRIDOR_KM } from '../../core/route/corridor';
 import { type Route, routeName } from '../../core/route/planRoute';
 import type { Scene } from '../../state/map/useScene';
 import { useFormat } from '../../state/user/useSettings';
@@ -30,15 +30,6 @@ export function RoutePanel({ route, scene, onEdit, ...frame }: RoutePanelProps):
     [route, weather, failed],
   );
 
-  function place({ site, alongKm, offKm }: Passing): string {
-    const along = format.distance(alongKm).text;
-    const stop = route.waypoints.findIndex(({ icao }) => icao === site.icao);
-    if (stop < 0) return `${along} along, ${format.distance(offKm).text} off`;
-    return stop === 0
-      ? 'Departure'
-      : `${along} · ${stop === route.waypoints.length - 1 ? 'Destination' : 'Waypoint'}`;
-  }
-
   return (
     <Panel
       {...frame}
@@ -49,7 +40,11 @@ export function RoutePanel({ route, scene, onEdit, ...frame }: RoutePanelProps):
       items={listed}
       keyOf={({ site }) => site.icao}
       renderItem={({ item }) => (
-        <SiteRow site={item.site} outlook={weather.outlookOf(item.site.icao)} note={place(item)} />
+        <SiteRow
+          site={item.site}
+          outlook={weather.outlookOf(item.site.icao)}
+          note={describePlace(item, route, format)}
+        />
       )}
       above={
         <View accessible aria-live="polite" testID="route-headline" style={styles.headline}>

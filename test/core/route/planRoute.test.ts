@@ -1,10 +1,12 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { distanceKm, positionToward } from '../../../core/geo/greatCircle';
+import { describePlace } from '../../../core/route/briefing';
 import { CORRIDOR_KM } from '../../../core/route/corridor';
 import { planRoute, routeName } from '../../../core/route/planRoute';
 import { allAirports } from '../../../scripts/airports/sample';
 import { openBundledAirports } from '../../stand-ins/nodeDatabase';
+import { imperialFormat } from '../category/builders';
 import { codes } from '../map/builders';
 
 const db = openBundledAirports();
@@ -81,4 +83,16 @@ test('any text gives a route of two to ten airports, or a short reason', async (
     }),
     { numRuns: 300 },
   );
+});
+
+test.each([
+  ['KPAO', /^Departure$/],
+  ['KSFO', /^29 km from KPAO$/],
+  ['KLVK', /^3\d km along, [\d.]+ km off$/],
+  ['KRNO', /^3\d km from KTRK$/],
+  ['KTRK', /^269 km · Destination$/],
+])('says where %s lies on the route', async (icao, words) => {
+  const route = await plan('kpao ktrk');
+  const passing = route.passings.find(({ site }) => site.icao === icao);
+  expect(describePlace(passing, route, imperialFormat)).toMatch(words);
 });
