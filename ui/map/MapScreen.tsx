@@ -48,7 +48,6 @@ export function MapScreen(): ReactElement {
     change({ selected: airport, panel: null, sheet: null });
   });
 
-  const docked = selected !== null || panel !== null;
   const select = (icao: string): void => {
     selectionTick();
     change({ selected: scene.drawn.find((site) => site.icao === icao) ?? null });
@@ -63,12 +62,12 @@ export function MapScreen(): ReactElement {
             <LegendTile onPress={() => change({ sheet: 'legend' })} />
             <Toolbar controls={controls} change={change} />
           </View>
-          <MapStatus scene={scene} docked={docked} change={change} />
+          <MapStatus scene={scene} controls={controls} change={change} />
           {!MapView && viewport && <NoMapNotice camera={viewport} onMove={moveTo} />}
         </View>
         <View style={styles.room}>
           {scene.coloring && <LoadingTile />}
-          {device.granted && !docked && (
+          {device.granted && !selected && !panel && (
             <LocateButton device={device} onFound={(at) => moveTo({ ...at, zoom: LOCAL_ZOOM })} />
           )}
         </View>

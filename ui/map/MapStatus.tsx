@@ -4,7 +4,8 @@ import { FunnelIcon } from 'phosphor-react-native/src/icons/Funnel';
 import { PathIcon } from 'phosphor-react-native/src/icons/Path';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { Controls } from '../../core/map/controls';
 import { describeFilter, isActive, NO_FILTER } from '../../core/map/filter';
 import { routeName } from '../../core/route/planRoute';
 import type { Scene } from '../../state/map/useScene';
@@ -14,7 +15,11 @@ import { space } from '../../theme';
 import { ReadFailedCard } from '../StateCard';
 import { FeedNotice } from '../weather/FeedNotice';
 import { StatusChip } from './StatusChip';
+import { Tile } from './Tile';
 import type { ChangeControls } from './useMapControls';
+
+/** In large text the notice scrolls, or it would push the scrubber and the panels off a small screen. */
+const NOTICE_SHARE_OF_SCREEN = 0.2;
 
 function FilterStatus({ scene, onClear }: { scene: Scene; onClear(): void }): ReactElement {
   const tally = useTally(scene);
@@ -33,15 +38,16 @@ function FilterStatus({ scene, onClear }: { scene: Scene; onClear(): void }): Re
 
 interface MapStatusProps {
   scene: Scene;
-  /** A panel or the callout is open, and needs the room more than the route's chip does. */
-  docked: boolean;
+  controls: Controls;
   change: ChangeControls;
 }
 
-export function MapStatus({ scene, docked, change }: MapStatusProps): ReactElement {
+export function MapStatus({ scene, controls: { selected, panel }, change }: MapStatusProps): ReactElement {
   const format = useFormat();
-  const { forecastTime, now } = scene.moment;
-  const route = docked ? null : scene.route;
+  const maxHeight = useWindowDimensions().height * NOTICE_SHARE_OF_SCREEN;
+  // A list names the forecast's time itself, and whatever is open needs the room more than the route's chip does.
+  const forecastTime = panel && !selected ? null : scene.moment.forecastTime;
+  const route = panel || selected ? null : scene.route;
   const filtered = isActive(scene.filter);
   return (
     <>
@@ -51,7 +57,7 @@ export function MapStatus({ scene, docked, change }: MapStatusProps): ReactEleme
             <StatusChip
               icon={ClockIcon}
               title="Forecast"
-              detail={format.time(forecastTime, now)}
+              detail={format.time(forecastTime, scene.moment.now)}
               caution
               clearLabel="Back to the present weather"
               onClear={() => change({ step: null })}
@@ -70,7 +76,13 @@ export function MapStatus({ scene, docked, change }: MapStatusProps): ReactEleme
           )}
         </View>
       )}
-      <FeedNotice feed={scene.feed} />
+      {(scene.feed.offline || scene.feed.failure) && (
+        <Tile style={[styles.notice, { maxHeight }]}>
+          <ScrollView alwaysBounceVertical={false} persistentScrollbar>
+            <FeedNotice feed={scene.feed} />
+          </ScrollView>
+        </Tile>
+      )}
       {scene.retryAirports && <ReadFailedCard what="the airport list" onRetry={scene.retryAirports} />}
     </>
   );
@@ -78,4 +90,5 @@ export function MapStatus({ scene, docked, change }: MapStatusProps): ReactEleme
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, pointerEvents: 'box-none' },
+  notice: { overflow: 'hidden' },
 });
