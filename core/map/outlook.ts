@@ -7,7 +7,13 @@ import { type Hazard, hazardsOf } from '../reports/hazards';
 import type { Sky, Visibility } from '../reports/types';
 import type { Format } from '../units/format';
 import { LIKELY_PERCENT, type MapSite, TAF_TYPES } from './sites';
-import { type LeanMetar, type LeanTaf, type StoredWeather, withPeriods } from './storedWeather';
+import {
+  type LeanMetar,
+  type LeanTaf,
+  type ReportKind,
+  type StoredWeather,
+  withPeriods,
+} from './storedWeather';
 
 export interface Outlook {
   verdict: Verdict;
@@ -32,6 +38,8 @@ export interface Moment {
   forecastTime: number | null;
   rules: CategoryRules;
 }
+
+export const kindAt = ({ forecastTime }: Moment): ReportKind => (forecastTime === null ? 'metar' : 'taf');
 
 const gapOutlook = (gap: Gap, reporting?: boolean): Outlook => ({
   verdict: gapVerdict(gap),
@@ -86,7 +94,7 @@ function observedOutlook(metar: LeanMetar, { now, rules }: Moment): Outlook {
 
 /** Rates each airport when it is first asked about. */
 export function createMapWeather(reads: readonly StoredWeather[], moment: Moment): MapWeather {
-  const kind = moment.forecastTime === null ? 'metar' : 'taf';
+  const kind = kindAt(moment);
   // A read of the other kind lingers while the scrubber leaves or reaches Now, and must colour nothing.
   const stored = reads.filter((read) => read.kind === kind);
   const silent = gapOutlook(kind === 'metar' ? 'noReport' : 'noForecast', false);

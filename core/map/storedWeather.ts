@@ -72,10 +72,6 @@ export async function readStoredWeather(
   return { kind, reports, askedAt };
 }
 
-export function airportsWithReports(cache: SqlDatabase, kind: ReportKind): Promise<string[]> {
-  return selectJson(cache, 'airport', `latest_${kind}`);
-}
-
 /** When the source last answered for any of these airports. Null if it never has. */
 export function lastAnswerAt(
   reads: readonly StoredWeather[],

@@ -2,8 +2,7 @@
 import { compact } from 'es-toolkit';
 import { useMemo } from 'react';
 import type { Candidates } from '../../core/map/choose';
-import type { Plan } from '../../core/map/plan';
-import { readPool } from '../../core/map/pool';
+import { type PoolQuery, readPool } from '../../core/map/pool';
 import { type MapSite, toMapSite } from '../../core/map/sites';
 import { readStoredWeather, type ReportKind, type StoredWeather } from '../../core/map/storedWeather';
 import type { Route } from '../../core/route/planRoute';
@@ -24,16 +23,16 @@ export interface ReadCandidates {
 const NONE: readonly MapSite[] = [];
 
 export function useCandidates(
-  plan: Plan | null,
+  query: PoolQuery | null,
   kind: ReportKind,
   route: Route | null,
   selected: MapSite | null,
 ): ReadCandidates {
   const pool = useCached({
     subject: kind,
-    key: `map pool ${JSON.stringify(plan?.pool)}`,
-    read: (runtime) => readPool(runtime, plan!.pool, kind),
-    enabled: plan !== null,
+    key: `map pool ${JSON.stringify(query)}`,
+    read: (runtime) => readPool(runtime, query!),
+    enabled: query !== null,
   });
 
   const starred = useFavourites().data;

@@ -4,8 +4,9 @@ import { chooseSites, type View } from '../../core/map/choose';
 import type { MapFilter } from '../../core/map/filter';
 import { forecastTimeAt } from '../../core/map/forecastTime';
 import { createMarkerMaker } from '../../core/map/markers';
-import { createMapWeather, givenUp, type MapWeather, type Moment } from '../../core/map/outlook';
+import { createMapWeather, givenUp, kindAt, type MapWeather, type Moment } from '../../core/map/outlook';
 import { planView } from '../../core/map/plan';
+import { poolQuery } from '../../core/map/pool';
 import { sitesToAsk } from '../../core/map/requests';
 import type { MapSite } from '../../core/map/sites';
 import { lastAnswerAt } from '../../core/map/storedWeather';
@@ -37,6 +38,8 @@ export interface Scene extends SceneChoices, Pick<ReadCandidates, 'retryAirports
   coverage: Coverage;
   /** Some markers are grey only because their weather is on its way. */
   coloring: boolean;
+  /** The view lacks the reports that cannot match the filter. */
+  sieved: boolean;
 }
 
 const NONE: readonly MapSite[] = [];
@@ -53,10 +56,11 @@ export function useScene(choices: SceneChoices): Scene {
   const now = useNow();
   const rules = useRules();
   const moment = useMemo(() => ({ now, rules, forecastTime: forecastTimeAt(step, now) }), [now, rules, step]);
-  const kind = step === 0 ? 'metar' : 'taf';
+  const kind = kindAt(moment);
   const plan = useMemo(() => viewport && planView(viewport, filter), [viewport, filter]);
+  const query = plan && poolQuery(plan, filter, moment);
   const { candidates, reads, current, cacheFailed, retryAirports } = useCandidates(
-    plan,
+    query,
     kind,
     route,
     selected,
@@ -92,5 +96,18 @@ export function useScene(choices: SceneChoices): Scene {
 
   const coloring =
     feed.refreshing && drawn.some(({ icao }) => weather.outlookOf(icao).verdict.gap === 'loading');
-  return { ...choices, view, moment, weather, drawn, markers, feed, coverage, coloring, retryAirports };
+  const sieved = query?.sieve !== undefined;
+  return {
+    ...choices,
+    view,
+    moment,
+    weather,
+    drawn,
+    markers,
+    feed,
+    coverage,
+    coloring,
+    sieved,
+    retryAirports,
+  };
 }

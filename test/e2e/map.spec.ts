@@ -111,6 +111,15 @@ test('"Only IFR/LIFR" never reads as all clear after a failure, and then finds s
   await expectMarker(page, 'KDEN', 'VFR');
 });
 
+test('a filter without matches tells good weather from no reports', async ({ page, noaa }) => {
+  noaa.addMetar('KDEN', VFR);
+  await page.goto(`/map?lat=40&lon=-102&zoom=6&noaa=${noaa.url}`);
+  await showOnlyIfr(page);
+  await expect(page.getByTestId('filter-status')).toContainText('None among 1 report');
+  await dragFinger(page, { x: 300, y: 300 }, { x: -150 });
+  await expect(page.getByTestId('filter-status')).toContainText('Unknown: no reports in view');
+});
+
 test('a route is fitted and listed, and the scrubber recolours it from TAFs', async ({ page, noaa }) => {
   for (const icao of ['KPAO', 'KSCK', 'KTRK']) noaa.addMetar(icao, VFR);
   noaa.addMetar('KLVK', IFR, { minutesAgo: 100 });

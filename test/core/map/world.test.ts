@@ -2,8 +2,10 @@
 import fc from 'fast-check';
 import { describe, expect, test, vi } from 'vitest';
 import { AIRPORT_TYPES } from '../../../core/airports/types';
+import { STANDARD_RULES } from '../../../core/category/rules';
 import { areaOf, within } from '../../../core/map/area';
 import { NO_FILTER } from '../../../core/map/filter';
+import { listView } from '../../../core/map/inView';
 import { latAt, mercatorY, worldPoints, wrapLongitude } from '../../../core/map/mercator';
 import { admitAll, MAX_MARKERS } from '../../../core/map/plan';
 import { sitesToAsk } from '../../../core/map/requests';
@@ -121,6 +123,25 @@ test('"Only IFR/LIFR" shows small fields from afar by way of the bulk file, and 
   expect(sitesToAsk('metar', wide, wide.drawn)).toEqual([WHOLE_WORLD]);
   const close = await show({ lat: 37.6, lon: -122.2, zoom: 9 }, ONLY_POOR);
   expect(codes(sitesToAsk('metar', close, close.drawn))).toContain('KPAO');
+});
+
+describe.each([
+  ['standard', STANDARD_RULES],
+  ['custom', { ...STANDARD_RULES, IFR: { ...STANDARD_RULES.IFR, minCeilingFt: 2500 } }],
+])('by %s rules, sieving reports in the database', (_, rules) => {
+  test.each([
+    ['IFR/LIFR', ONLY_POOR],
+    ['hazards', { ...NO_FILTER, onlyHazards: true }],
+    ['MVFR with hazards', { ...NO_FILTER, categories: ['MVFR'], onlyHazards: true }],
+    ['LIFR or no data', { ...NO_FILTER, categories: ['LIFR', 'UNKNOWN'] }],
+  ])('loses no match for %s', async (_, filter) => {
+    const world = { lat: 0, lon: 0, zoom: 0, ...PHONE_FRAME };
+    const sieved = await openMap(answered, filter, { rules })(world);
+    const whole = await openMap(answered, { ...NO_FILTER, categories: ['VFR', 'UNKNOWN'] }, { rules })(world);
+    const expected = codes(listView({ ...whole, filter }));
+    expect(expected).not.toEqual([]);
+    expect(codes(listView(sieved))).toEqual(expected);
+  });
 });
 
 test('forecasts are asked for the drawn airports first', async () => {
