@@ -38,6 +38,8 @@ export interface Scene extends SceneChoices, Pick<ReadCandidates, 'retryAirports
   coverage: Coverage;
   /** Some markers are grey only because their weather is on its way. */
   coloring: boolean;
+  /** A weather filter on a wide forecast asks only for the large and medium airports. */
+  lacksSmallForecasts: boolean;
   /** The view lacks the reports that cannot match the filter. */
   sieved: boolean;
 }
@@ -96,7 +98,6 @@ export function useScene(choices: SceneChoices): Scene {
 
   const coloring =
     feed.refreshing && drawn.some(({ icao }) => weather.outlookOf(icao).verdict.gap === 'loading');
-  const sieved = query?.sieve !== undefined;
   return {
     ...choices,
     view,
@@ -107,7 +108,8 @@ export function useScene(choices: SceneChoices): Scene {
     feed,
     coverage,
     coloring,
-    sieved,
+    lacksSmallForecasts: kind === 'taf' && plan?.pool === 'reporting',
+    sieved: query?.sieve !== undefined,
     retryAirports,
   };
 }

@@ -52,7 +52,12 @@ export function useTally(scene: Scene): Statement | null {
   // Without a map there is only the list, which holds every match.
   const shown = services.MapView ? tally.shown : tally.matches;
   return describeTally(
-    { rated: (full ?? tally).rated, shown, matches, byZoom: byWeather && view.plan.moreOnZoom },
+    {
+      rated: (full ?? tally).rated,
+      shown,
+      matches,
+      byZoom: scene.lacksSmallForecasts || (byWeather && view.plan.moreOnZoom),
+    },
     recount && !full ? 'loading' : coverage,
     step === 0 ? 'report' : 'forecast',
   );

@@ -12,19 +12,20 @@ import { Text } from '../Text';
 import { Panel, type PanelFrame } from './Panel';
 import { SiteRow } from './SiteRow';
 
-function extent({ coverage, view, filter }: Scene, count: number): string {
+function extent({ coverage, view, filter, lacksSmallForecasts }: Scene, count: number): string {
   if (coverage === 'failed') return 'The weather is not loaded in full';
   if (coverage === 'loading' && count === 0) return 'Checking the weather…';
-  return `${counted(count, isActive(filter) ? 'matching airport' : 'airport')} ${view?.plan.moreOnZoom ? 'at this zoom' : 'in view'}`;
+  return `${counted(count, isActive(filter) ? 'matching airport' : 'airport')} ${view?.plan.moreOnZoom || lacksSmallForecasts ? 'at this zoom' : 'in view'}`;
 }
 
 /** What the list leaves out, and how to see it. */
-function footnote({ coverage, view, filter, step }: Scene, empty: boolean): string {
-  if (coverage === 'failed') return 'There may be worse weather than is listed.';
+function footnote({ coverage, view, filter, lacksSmallForecasts }: Scene, empty: boolean): string {
+  if (coverage === 'failed')
+    return empty ? 'An empty list does not mean good weather.' : 'There may be worse weather than is listed.';
   if (coverage === 'loading' && empty) return '';
   if (view?.plan.moreOnZoom)
     return 'More airports join as you zoom in. “Only IFR/LIFR” in the filter looks at all of them.';
-  if (view?.plan.pool === 'reporting' && step > 0) return 'Zoom in for the forecasts of small airports.';
+  if (lacksSmallForecasts) return 'Zoom in for the forecasts of small airports.';
   if (!empty) return '';
   return isActive(filter)
     ? 'Nothing in view matches. Zoom out, or clear the filter.'
