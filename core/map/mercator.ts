@@ -1,10 +1,10 @@
 // Web Mercator, in world units: 0 to 1 from west to east and from north to south.
 import { clamp } from 'es-toolkit';
+import { RADIANS_PER_DEGREE } from '../units/convert';
 
 /** The latitude at which the projected world is square. Maps show nothing beyond it. */
 const EDGE_LAT = 85.0511287798066;
 const WORLD_POINTS_AT_ZOOM_0 = 256;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** A longitude past ±180 falls outside 0 to 1, on the next copy of the world. */
 export function mercatorX(lon: number): number {

@@ -4,7 +4,7 @@ import { latAt, mercatorY, worldPoints, wrapLongitude } from './mercator';
 import type { Camera, Viewport } from './types';
 
 /** What a phone's map shows above its padding. Its latitude is halfway between the edges in degrees, not on screen. */
-export interface Region {
+interface Region {
   latitude: number;
   longitude: number;
   latitudeDelta: number;

@@ -2,13 +2,12 @@
 import { sumBy, uniq, windowed } from 'es-toolkit';
 import { findAirport } from '../airports/lookup';
 import { distanceKm, type Position } from '../geo/greatCircle';
+import { shownCode } from '../info/shownCode';
 import { type MapSite, toMapSite } from '../map/sites';
 import type { SqlDatabase } from '../storage/sql';
 import { ambiguityIn } from './ambiguity';
 import { corridorOf, type Leg, legLine, type Passing } from './corridor';
 import { readCodes, type Refusal, TOO_FEW } from './readCodes';
-
-const MAX_SHOWN_CHARACTERS = 12;
 
 export interface Route {
   waypoints: readonly MapSite[];
@@ -19,9 +18,7 @@ export interface Route {
 }
 
 function unknownCodes(codes: readonly string[]): Refusal {
-  const shown = codes.map((code) =>
-    code.length > MAX_SHOWN_CHARACTERS ? `${code.slice(0, MAX_SHOWN_CHARACTERS)}…` : code,
-  );
+  const shown = codes.map((code) => (shownCode(code) === code ? code : `${shownCode(code)}…`));
   return { problem: `No airport has the code ${shown.join(' or ')}.` };
 }
 

@@ -23,14 +23,14 @@ function Reading({
   change,
   hasMap,
 }: MapDockProps): ReactElement | null {
-  const { forecastTime, now, rules } = scene.moment;
+  const { forecastTime } = scene.moment;
   const closePanel = (): void => change({ panel: null });
   if (selected) {
     const props = { site: selected, onClose: () => change({ selected: null }) };
     return forecastTime === null ? (
       <ObservedCallout {...props} />
     ) : (
-      <ForecastCallout {...props} time={forecastTime} now={now} rules={rules} />
+      <ForecastCallout {...props} time={forecastTime} />
     );
   }
   if (panel === 'route' && route)

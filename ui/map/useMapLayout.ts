@@ -17,10 +17,7 @@ interface MapLayout {
   measure: Record<'screen' | 'top' | 'dock', OnLayout>;
 }
 
-interface Size {
-  width: number;
-  height: number;
-}
+type Size = Pick<Frame, 'width' | 'height'>;
 
 function useSize(first: Size = { width: 0, height: 0 }): [Size, OnLayout] {
   const [size, setSize] = useState(first);

@@ -7,7 +7,7 @@ import { planView } from '../../../core/map/plan';
 import { PHONE_FRAME } from '../../../scripts/bench/mapWorld';
 import { march, metar, taf } from '../reports/builders';
 
-export const NOW = march(15, 12);
+const NOW = march(15, 12);
 export const ONLY_POOR = { ...NO_FILTER, categories: POOR_CATEGORIES };
 
 export const VFR = '24010KT 9999 FEW040 15/08 Q1015';

@@ -3,9 +3,11 @@ import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { type ReactElement, useMemo } from 'react';
 import { gapVerdict } from '../../../core/category/verdict';
 import { describeBasis } from '../../../core/map/forecastTime';
-import { forecastVerdict, type Moment } from '../../../core/map/outlook';
+import { forecastVerdict } from '../../../core/map/outlook';
 import { forecastAt } from '../../../core/reports/forecast';
 import { formatAge } from '../../../core/time/formatTime';
+import { useNow } from '../../../state/useNow';
+import { useRules } from '../../../state/user/useRules';
 import { useFormat } from '../../../state/user/useSettings';
 import { useTafs } from '../../../state/weather/useLatest';
 import { Tag, TagRow } from '../../Tag';
@@ -14,13 +16,10 @@ import { CategoryStrip } from '../../weather/CategoryStrip';
 import { HazardTags } from '../../weather/Hazards';
 import { CalloutCard, type CalloutProps } from './CalloutCard';
 
-export function ForecastCallout({
-  time,
-  now,
-  rules,
-  ...props
-}: CalloutProps & Pick<Moment, 'now' | 'rules'> & { time: number }): ReactElement {
+export function ForecastCallout({ time, ...props }: CalloutProps & { time: number }): ReactElement {
   const { site } = props;
+  const now = useNow();
+  const rules = useRules();
   const format = useFormat();
   const { latest, feed } = useTafs(useMemo(() => [site], [site]));
   const known = latest.get(site.icao);
