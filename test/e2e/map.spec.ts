@@ -147,6 +147,12 @@ test('a route is fitted and listed, and the scrubber recolours it from TAFs', as
 
   await button(page, 'Back to the present weather').tap();
   await expectMarker(page, 'KTRK', 'VFR');
+
+  await page.getByTestId('map-list').tap();
+  await dragFinger(page, { x: 340, y: 250 }, { x: -300 });
+  await expect(page.getByTestId('marker-KPAO')).not.toBeInViewport();
+  await page.getByTestId('map-route').tap();
+  await expect(page.getByTestId('marker-KPAO')).toBeInViewport();
 });
 
 test('offline, the cache keeps its colours under the banner', async ({ page, context, noaa }) => {

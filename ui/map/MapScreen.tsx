@@ -41,7 +41,7 @@ export function MapScreen(): ReactElement {
   const { filter, route, selected, step, panel, sheet } = controls;
   const scene = useScene({ viewport, filter, route, selected, step: useSettledStep(step ?? 0) });
 
-  useFraming({ frame, viewport, route, selected, heading, moveTo });
+  useFraming({ frame, viewport, route, selected, panel, heading, moveTo });
   useFollowLink(link, (followed, airport) => {
     const camera = linkedCamera(followed, heading());
     if (camera) moveTo(camera);

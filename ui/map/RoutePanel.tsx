@@ -70,7 +70,7 @@ export function RoutePanel({ route, scene, onEdit, ...frame }: RoutePanelProps):
 const useStyles = themedStyles((colors) => ({
   headline: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: space.md,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm + 2,

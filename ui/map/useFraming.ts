@@ -9,10 +9,18 @@ import type { MapCamera } from '../../state/map/useMapCamera';
 /** A panel that has just opened may still grow as its content comes in. */
 const SETTLE_MS = 120;
 
-type Framing = { frame: Frame } & Pick<Controls, 'route' | 'selected'> &
+type Framing = { frame: Frame } & Pick<Controls, 'route' | 'selected' | 'panel'> &
   Pick<MapCamera, 'viewport' | 'heading' | 'moveTo'>;
 
-export function useFraming({ frame: measured, viewport, route, selected, heading, moveTo }: Framing): void {
+export function useFraming({
+  frame: measured,
+  viewport,
+  route,
+  selected,
+  panel,
+  heading,
+  moveTo,
+}: Framing): void {
   const lastFit = useRef<{ route: Route; camera: Camera }>(null);
   const reframe = useEffectEvent(() => {
     // The map has the last word on its own size.
@@ -31,8 +39,13 @@ export function useFraming({ frame: measured, viewport, route, selected, heading
     }
   });
 
+  // Opening the route's list is the way back to a route that was panned away.
+  useEffect(() => {
+    if (panel === 'route') lastFit.current = null;
+  }, [panel]);
+
   useEffect(() => {
     const timer = setTimeout(reframe, SETTLE_MS);
     return () => clearTimeout(timer);
-  }, [measured, route, selected]);
+  }, [measured, route, selected, panel]);
 }
