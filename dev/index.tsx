@@ -6,6 +6,7 @@ import type { Services } from '../state/services';
 import { App } from '../ui/shell/App';
 import { databasesFor } from './databases';
 import { LeafletMap } from './map/LeafletMap';
+import { OneTab } from './OneTab';
 import { Ribbon } from './Ribbon';
 import { chosenWeather } from './weatherChoice';
 
@@ -21,6 +22,8 @@ const services: Services = {
 registerRootComponent(() => (
   <View style={{ flex: 1 }}>
     {ribbon !== null && <Ribbon text={ribbon} />}
-    <App services={services} />
+    <OneTab>
+      <App services={services} />
+    </OneTab>
   </View>
 ));

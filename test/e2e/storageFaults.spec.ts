@@ -39,3 +39,11 @@ test('the user is told once of an unreadable user database, and can go on', asyn
   await expect(page.getByTestId('airport-EGLL')).toContainText('VFR');
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
+
+test('a second browser tab waits for the first, then has the same favourites', async ({ page, context }) => {
+  const second = await context.newPage();
+  await second.goto('/?weather=fixed');
+  await expect(second.getByText('Ceilo is open in another tab')).toBeVisible();
+  await page.close();
+  await expect(ksfoCard(second)).toContainText('IFR');
+});
