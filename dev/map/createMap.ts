@@ -1,6 +1,6 @@
 // Sets Leaflet up in an element, and reports its rests and taps as the app's map interface asks.
 import { Map as LeafletMap, svg } from 'leaflet';
-import { wrapLongitude } from '../../core/map/mercator';
+import { worldPoints, wrapLongitude } from '../../core/map/mercator';
 import { tappedMarker } from '../../core/map/tappedMarker';
 import type { MapProps } from '../../state/services';
 
@@ -13,7 +13,8 @@ export function createMap(element: HTMLElement, props: () => MapProps): LeafletM
   const map = new LeafletMap(element, {
     center: [lat, lon],
     zoom,
-    minZoom: 0,
+    // The world is never narrower than the screen.
+    minZoom: Math.max(0, Math.log2(element.clientWidth / worldPoints(0))),
     maxZoom: MAX_ZOOM,
     zoomSnap: 0,
     zoomControl: false,

@@ -151,7 +151,7 @@ test('the preview names what would change, and saving offline redraws it everywh
   await save(page);
 
   await expect(marker).toHaveAttribute('aria-label', /\bIFR/);
-  await marker.evaluate((picture: HTMLImageElement) => picture.decode());
+  await expect(marker).toHaveCSS('background-image', new RegExp(encodeURIComponent(SWATCHES.orange)));
   await expect(page.getByTestId('marker-KHWD')).toHaveCount(1);
   await expect(page.getByTestId('route-headline').getByRole('img', { name: /^IFR/ })).toHaveCSS(
     'background-color',
