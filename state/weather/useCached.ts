@@ -10,6 +10,8 @@ export interface CachedQuery<Data> {
   /** Names what `read` reads. When it changes, the last data stays until the new is in. */
   key: string;
   read(runtime: Runtime): Promise<Data>;
+  /** The same data, where another query has it already. */
+  recall?(runtime: Runtime): Data | undefined;
   enabled?: boolean;
 }
 
@@ -31,6 +33,7 @@ export function useCached<Data>({ enabled = true, ...query }: CachedQuery<Data>)
   return useQuery({
     ...queryOf(query, runtime),
     enabled: enabled && focused,
+    initialData: () => query.recall?.(runtime),
     placeholderData: keepPreviousData,
     structuralSharing: false,
     // SQLite is the cache. Keeping each past view's rows as well would grow with every pan.

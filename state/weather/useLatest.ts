@@ -6,6 +6,7 @@ import type { Latest, MetarReport, TafReport } from '../../core/reports/types';
 import { readLatest, type ReportKinds } from '../../core/storage/cache/reports';
 import { useNow } from '../useNow';
 import { useRules } from '../user/useRules';
+import { cacheKey } from './cacheKeys';
 import { type CachedQuery, useCached } from './useCached';
 import { type Feed, sitesKey, useFeed } from './useFeed';
 
@@ -22,7 +23,22 @@ export function latestQuery<Kind extends keyof ReportKinds>(
   sites: readonly WeatherSite[],
 ): CachedQuery<Map<string, Latest<ReportKinds[Kind]>>> {
   const airports = sites.map(({ icao }) => icao);
-  return { subject: kind, key: sitesKey(sites), read: ({ cache }) => readLatest(cache, kind, airports) };
+  return {
+    subject: kind,
+    key: `latest ${sitesKey(sites)}`,
+    read: ({ cache }) => readLatest(cache, kind, airports),
+    // An airport opened from a list has that list's weather in its first frame.
+    recall({ queryClient }) {
+      const held = queryClient
+        .getQueriesData<Map<string, Latest<ReportKinds[Kind]>>>({
+          queryKey: cacheKey(kind),
+          predicate: ({ queryKey, state }) =>
+            !state.isInvalidated && String(queryKey.at(-1)).startsWith('latest '),
+        })
+        .find(([, latest]) => latest && airports.every((icao) => latest.has(icao)))?.[1];
+      return held && new Map(airports.map((icao) => [icao, held.get(icao)!]));
+    },
+  };
 }
 
 function useLatest<Kind extends keyof ReportKinds>(
