@@ -1,7 +1,7 @@
 // Reads a route's airport codes as people type them.
 const MIN_CODES = 2;
 export const MAX_CODES = 10;
-const MAX_ROUTE_CHARACTERS = 200;
+export const MAX_ROUTE_CHARACTERS = 200;
 
 /** What is wrong with a route, in words for the user. */
 export interface Refusal {

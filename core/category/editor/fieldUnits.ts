@@ -20,7 +20,7 @@ export interface FieldUnit {
 
 export type FieldUnits = Record<Measure, FieldUnit>;
 
-const MAX_TYPED_LENGTH = 24;
+export const MAX_TYPED_LENGTH = 24;
 const CLOUD_STEP_FT = 100;
 const VISIBILITY_STEP_SM = 1 / 4;
 const LEAST_REPORTED_M = 50;
