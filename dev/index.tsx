@@ -8,7 +8,10 @@ import { databasesFor } from './databases';
 import { LeafletMap } from './map/LeafletMap';
 import { OneTab } from './OneTab';
 import { Ribbon } from './Ribbon';
+import { honourScrollLocks } from './scrollLocks';
 import { chosenWeather } from './weatherChoice';
+
+honourScrollLocks();
 
 const { name, source, ribbon } = chosenWeather();
 

@@ -38,7 +38,7 @@ test('Acceptance check 4: Reorder favourites', async ({ page }) => {
   await expect(card(page, 'KJFK')).toContainText('MVFR');
 
   const [first, last] = [await centreOf(handle(page, 'KSFO')), await centreOf(handle(page, 'KJFK'))];
-  await dragFinger(page, last, { y: first.y - last.y });
+  await dragFinger(page, last, { y: first.y - last.y, holdMs: 200 });
   await expectOrder(page, ['KJFK', 'KSFO', 'EGLL']);
   await page.reload();
   await expectOrder(page, ['KJFK', 'KSFO', 'EGLL']);
@@ -77,6 +77,22 @@ test('a swipe removes a card, a short one does not, and Undo puts it back in its
   await page.getByRole('button', { name: 'Undo' }).tap();
   await expectOrder(page, ['KSFO', 'EGLL', 'KJFK']);
   await expect(card(page, 'EGLL').getByText('EGLL')).toBeInViewport();
+});
+
+test('a card held anywhere can be dragged, and a swipe with a mouse does not open it', async ({ page }) => {
+  await page.goto('/?weather=fixed');
+  await addFavourites(page, ['KSFO', 'EGLL']);
+  await expect(card(page, 'EGLL')).toContainText('VFR');
+
+  const [first, last] = [await centreOf(card(page, 'KSFO')), await centreOf(card(page, 'EGLL'))];
+  await dragFinger(page, last, { y: first.y - last.y, holdMs: 900 });
+  await expectOrder(page, ['EGLL', 'KSFO']);
+
+  await page.mouse.move(last.x, last.y);
+  await page.mouse.down();
+  await page.mouse.move(last.x - 180, last.y, { steps: 8 });
+  await page.mouse.up();
+  await expectOrder(page, ['EGLL']);
 });
 
 test("a tap on a card's handle offers moving and removing without gestures", async ({ page }) => {

@@ -36,7 +36,7 @@ export function ArrangeSheet({ icao, actions, onClose }: ArrangeSheetProps): Rea
         ))}
       </RowsCard>
       <Text variant="small" style={{ textAlign: 'center' }}>
-        You can also drag a card by its handle, or swipe it away.
+        You can also hold a card to drag it, or swipe it away.
       </Text>
     </Sheet>
   );

@@ -3,6 +3,7 @@ import { isEqual } from 'es-toolkit';
 import { DotsSixVerticalIcon } from 'phosphor-react-native/src/icons/DotsSixVertical';
 import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import { radius, size, space } from '../../theme';
 import { openAirport } from '../airports/openAirport';
@@ -14,6 +15,8 @@ import { ArrangeSheet } from './ArrangeSheet';
 import { FavouriteSummary, type FavouriteSummaryProps } from './FavouriteSummary';
 import { SwipeAway } from './SwipeAway';
 import { arrangeActions, type Arranging } from './useArranging';
+
+const HOLD_MS = 350;
 
 interface FavouriteCardProps extends FavouriteSummaryProps {
   position: number;
@@ -33,13 +36,24 @@ export const FavouriteCard = memo(function FavouriteCard({
   const drag = useReorderableDrag();
   const [menuOpen, setMenuOpen] = useState(false);
   const actions = arrangeActions({ favourite, position }, count, arranging);
+  const swipeOffset = useSharedValue(0);
+
+  function lift(): void {
+    selectionTick();
+    onGrab();
+    drag();
+  }
+
   return (
     <View testID={`airport-${favourite.icao}`} style={styles.item}>
-      <SwipeAway onGone={() => arranging.remove({ favourite, position })}>
+      <SwipeAway offset={swipeOffset} onGone={() => arranging.remove({ favourite, position })}>
         <Card style={styles.card}>
           <Touchable
             feedback="tint"
-            onPress={() => openAirport(favourite.icao)}
+            // With a mouse, a swipe ends in a click.
+            onPress={() => swipeOffset.get() === 0 && openAirport(favourite.icao)}
+            onLongPress={lift}
+            delayLongPress={HOLD_MS}
             accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
             onAccessibilityAction={({ nativeEvent }) =>
               actions.find(({ name }) => name === nativeEvent.actionName)?.perform()
@@ -50,11 +64,7 @@ export const FavouriteCard = memo(function FavouriteCard({
           </Touchable>
           <Touchable
             aria-label={`Reorder ${favourite.icao}`}
-            onPressIn={() => {
-              selectionTick();
-              onGrab();
-              drag();
-            }}
+            onPressIn={lift}
             onPress={() => setMenuOpen(true)}
             style={[styles.handle, KEEP_TOUCH]}
           >
@@ -74,7 +84,7 @@ const KEEP_TOUCH = { touchAction: 'none' } as ViewStyle;
 
 const styles = StyleSheet.create({
   item: { paddingBottom: space.betweenCards },
-  card: { padding: 0 },
+  card: { padding: 0, userSelect: 'none' },
   summary: { gap: space.sm, padding: space.lg, paddingTop: space.betweenCards, borderRadius: radius.card },
   handle: {
     position: 'absolute',

@@ -3,7 +3,7 @@ import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { type SharedValue, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { motionMs, radius, space, themedStyles } from '../../theme';
 import { Icon } from '../Icon';
@@ -13,16 +13,16 @@ const FAR_ENOUGH_POINTS = 120;
 const COAST_SECONDS = 0.05;
 const SLIDE = { duration: motionMs.transition };
 
-export function SwipeAway({
-  onGone,
-  children,
-}: {
+interface SwipeAwayProps {
+  /** Holds how far the card has slid: 0 at rest, and negative to the left. */
+  offset: SharedValue<number>;
   onGone(): Promise<void>;
   children: ReactNode;
-}): ReactElement {
+}
+
+export function SwipeAway({ offset, onGone, children }: SwipeAwayProps): ReactElement {
   const styles = useStyles();
   const { width } = useWindowDimensions();
-  const offset = useSharedValue(0);
   const sliding = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   const revealed = useAnimatedStyle(() => ({ opacity: Math.min(1, -offset.get() / FAR_ENOUGH_POINTS) }));
 

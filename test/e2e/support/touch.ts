@@ -3,7 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 
 const STEPS = 16;
 const FRAME_MS = 16;
-/** A finger rests a moment when it lands and before it lifts. */
+/** A finger rests a moment before it lifts, or it would fling. */
 const REST_MS = 200;
 
 export async function centreOf(locator: Locator) {
@@ -11,10 +11,14 @@ export async function centreOf(locator: Locator) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-export async function dragFinger(page: Page, from: { x: number; y: number }, { x: dx = 0, y: dy = 0 }) {
+export async function dragFinger(
+  page: Page,
+  from: { x: number; y: number },
+  { x: dx = 0, y: dy = 0, holdMs = 0 },
+) {
   const session = await page.context().newCDPSession(page);
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [from] });
-  await page.waitForTimeout(REST_MS);
+  await page.waitForTimeout(holdMs);
   for (let step = 1; step <= STEPS; step++) {
     const point = { x: from.x + (dx * step) / STEPS, y: from.y + (dy * step) / STEPS };
     await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
