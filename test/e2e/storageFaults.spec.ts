@@ -47,3 +47,14 @@ test('a second browser tab waits for the first, then has the same favourites', a
   await page.close();
   await expect(ksfoCard(second)).toContainText('IFR');
 });
+
+test('a reload while SQLite is busy opens the same favourites', async ({ page }) => {
+  await page.workers()[0].evaluate(() => {
+    const until = Date.now() + 1800;
+    setTimeout(() => {
+      while (Date.now() < until);
+    });
+  });
+  await page.reload();
+  await expect(ksfoCard(page)).toContainText('IFR');
+});
