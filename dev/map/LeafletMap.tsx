@@ -6,9 +6,9 @@ import { type ReactElement, useEffect, useImperativeHandle, useLayoutEffect, use
 import { StyleSheet, Text, View } from 'react-native';
 import { longitudeNear } from '../../core/map/mercator';
 import type { MapProps } from '../../state/services';
-import { font, motionMs, space, useAppearance } from '../../theme';
+import { font, space, useAppearance } from '../../theme';
 import { MAP_COLORS } from '../../theme/mapColors';
-import { createMap, prefersStillness } from './createMap';
+import { createMap } from './createMap';
 import { LandLayer } from './LandLayer';
 import { type Outlines, worldOutlines } from './outlines';
 import { Overlays } from './Overlays';
@@ -43,9 +43,9 @@ export function LeafletMap({ ref, ...props }: MapProps): ReactElement {
     () => ({
       moveTo({ lat, lon, zoom }) {
         const leaflet = map.current!;
-        const animate = element.current!.clientWidth > 0 && leaflet.getSize().x > 0 && !prefersStillness();
         const target = { lat, lng: longitudeNear(lon, leaflet.getCenter().lng) };
-        leaflet.flyTo(target, zoom, { animate, duration: motionMs.mapFlight / 1000 });
+        // Leaflet times a flight by Date, so none would end with the clock held at the time of a recording.
+        leaflet.setView(target, zoom, { animate: false });
       },
     }),
     [],

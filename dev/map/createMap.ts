@@ -21,7 +21,7 @@ export function createMap(element: HTMLElement, props: () => MapProps): LeafletM
     attributionControl: false,
     fadeAnimation: false,
     zoomAnimation: !prefersStillness(),
-    inertia: !prefersStillness(),
+    inertia: false,
     trackResize: false,
     // The route is drawn this many screens beyond the view, so that a drag does not show its cut ends.
     renderer: svg({ padding: 1 }),
@@ -51,6 +51,6 @@ export function createMap(element: HTMLElement, props: () => MapProps): LeafletM
   return map.on('unload', () => sizes.disconnect()).fire('moveend');
 }
 
-export function prefersStillness(): boolean {
+function prefersStillness(): boolean {
   return matchMedia('(prefers-reduced-motion: reduce)').matches;
 }
