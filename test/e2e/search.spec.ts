@@ -121,3 +121,12 @@ test('works offline, with the categories that are stored', async ({ page, contex
   await expect(rowsOf(page).first()).toContainText(/ENTC.*IFR.*Tromsø/);
   await expect(page.getByText(/^Offline – data from/).filter({ visible: true })).toBeVisible();
 });
+
+test("rows are read in the order of the newest query, not an earlier one's", async ({ page }) => {
+  await page.goto('/search?weather=fixed');
+  await page.getByTestId('search-field').fill('london');
+  await expect(page.getByTestId('airport-EGSS')).toBeVisible();
+  await page.getByTestId('search-field').fill('stn');
+  await expect(page.getByTestId('airport-EGLL')).toHaveCount(0);
+  await expect(page.getByTestId(/^airport-/).first()).toContainText('Stansted');
+});

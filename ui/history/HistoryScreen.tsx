@@ -50,7 +50,6 @@ function History({ airport }: { airport: Airport }): ReactElement {
       <FlashList
         tabIndex={0}
         data={reports}
-        keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
           <CardSlice index={index} count={count}>
             <PastReport report={item} now={now} />

@@ -48,7 +48,6 @@ export function ListPanel({ scene, ...frame }: PanelFrame & { scene: Scene }): R
       }
       subtitle={extent(scene, sites.length)}
       items={sites}
-      keyOf={({ icao }) => icao}
       renderItem={({ item }) => {
         const outlook = weather.outlookOf(item.icao);
         return <SiteRow site={item} outlook={outlook} note={describeLimits(outlook, format)} />;

@@ -28,7 +28,6 @@ interface PanelProps<Item> extends PanelFrame {
   subtitle: string;
   action?: ReactNode;
   items: readonly Item[];
-  keyOf(item: Item): string;
   renderItem: ListRenderItem<Item>;
   above?: ReactElement;
   below?: ReactElement;
@@ -40,7 +39,6 @@ export function Panel<Item>({
   subtitle,
   action,
   items,
-  keyOf,
   renderItem,
   above,
   below,
@@ -85,7 +83,6 @@ export function Panel<Item>({
       <Divider />
       <FlashList
         data={items}
-        keyExtractor={keyOf}
         renderItem={renderItem}
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={above}

@@ -38,7 +38,6 @@ export function RoutePanel({ route, scene, onEdit, ...frame }: RoutePanelProps):
       subtitle={`${format.distance(route.lengthKm).text} · ${format.distance(CORRIDOR_KM).text} each side`}
       action={<IconButton icon={PencilSimpleIcon} label="Edit the route" onPress={onEdit} />}
       items={listed}
-      keyOf={({ site }) => site.icao}
       renderItem={({ item }) => (
         <SiteRow
           site={item.site}

@@ -1,6 +1,6 @@
 // A list of airports with their categories, under the weather's notice and whatever else heads it.
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useCallback, useLayoutEffect, useMemo, useRef } from 'react';
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useCallback, useMemo } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { highlighter } from '../../core/airports/search/highlight';
 import type { SearchMatch } from '../../core/airports/search/ranking';
@@ -18,17 +18,11 @@ interface ResultListProps {
   children: ReactNode;
 }
 
-// By default the list would follow its top row to wherever a new query ranks it.
-const STAY_PUT = { disabled: true };
-const keyOf = ({ airport }: SearchMatch): string => airport.icao;
-
 export function ResultList({ matches, matchedText, onEndReached, children }: ResultListProps): ReactElement {
-  const list = useRef<FlashListRef<SearchMatch>>(null);
   const highlight = useMemo(() => highlighter(matchedText), [matchedText]);
   const { latest, verdictOf, feed } = useMetars(
     useMemo(() => matches.map(({ airport }) => airport), [matches]),
   );
-  useLayoutEffect(() => list.current?.scrollToTop(), [matchedText]);
 
   // Stable, so that a keystroke redraws no row.
   const renderItem = useCallback<ListRenderItem<SearchMatch>>(
@@ -45,11 +39,11 @@ export function ResultList({ matches, matchedText, onEndReached, children }: Res
     [matches.length, highlight, latest, verdictOf],
   );
 
+  // A new list for each query starts at the top, and its rows keep no reading order from the last one.
   return (
     <FlashList
-      ref={list}
+      key={matchedText}
       data={matches}
-      keyExtractor={keyOf}
       renderItem={renderItem}
       ListHeaderComponent={
         <View style={styles.header}>
@@ -63,7 +57,6 @@ export function ResultList({ matches, matchedText, onEndReached, children }: Res
       onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets
-      maintainVisibleContentPosition={STAY_PUT}
       contentContainerStyle={usePageMargins()}
     />
   );
