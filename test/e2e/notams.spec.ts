@@ -40,7 +40,7 @@ test.describe('with NOAA as the source', () => {
     page,
   }) => {
     await paste(page, `PORTLAND\n${faaNotam('03/001')}${faaNotam('03/002', 'SEA')}!PDX 03/003 PDX RWY`);
-    await expect(page.getByRole('dialog')).toBeHidden();
+    await expect(page.getByLabel('NOTAM text')).toBeHidden();
     await page.reload();
     await openTab(page, 'NOTAM');
     await expect(page.getByText(/^Pasted .*\d\d:\d\d UTC/)).toBeVisible();
@@ -72,7 +72,7 @@ test.describe('with NOAA as the source', () => {
     await expect(page.getByText(/over 1 MB/)).toBeVisible();
 
     await page.touchscreen.tap(20, 60);
-    await expect(page.getByRole('dialog')).toBeHidden();
+    await expect(page.getByLabel('NOTAM text')).toBeHidden();
     await openTab(page, 'Weather');
     await openTab(page, 'NOTAM');
     await expect(cards(page)).toHaveText([/^03\/001/]);

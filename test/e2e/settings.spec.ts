@@ -27,8 +27,9 @@ test('every unit and the time zone follow the settings after a restart', async (
     Pressure: 'inHg',
     'Time display': 'Local',
   });
-  await openTab(page, 'Dashboard');
-  await expect(page.getByText('No favourites yet')).toBeVisible();
+  // Changes are saved in order, so a favourite that shows vouches for those before it.
+  await addFavourites(page, ['EDDF']);
+  await expect(page.getByRole('button', { name: 'Reorder EDDF' })).toBeVisible();
 
   await page.goto('/airport/EDDF');
   for (const text of [
