@@ -3,7 +3,7 @@ import { bearingDeg, distanceKm, type Position } from '../geo/greatCircle';
 import { reachOf } from '../geo/reach';
 import type { SqlDatabase } from '../storage/sql';
 import { AIRPORT_COLUMNS, type AirportRow, toAirport } from './rows';
-import type { NearbyAirport } from './types';
+import type { Airport, NearbyAirport } from './types';
 
 const NO_LIMIT = -1;
 
@@ -19,6 +19,21 @@ const NEAREST_IN_BOX = `
 
 const around = (middle: number, reach: number): number[] => [middle - reach, middle + reach];
 
+/** Each with its distance and bearing from the centre, in the order given. */
+export function withinRadius(
+  centre: Position,
+  airports: readonly Airport[],
+  radiusKm: number,
+): NearbyAirport[] {
+  return airports
+    .map((airport) => ({
+      airport,
+      distanceKm: distanceKm(centre, airport),
+      bearingDeg: bearingDeg(centre, airport),
+    }))
+    .filter((nearby) => nearby.distanceKm <= radiusKm);
+}
+
 export async function nearbyAirports(
   db: SqlDatabase,
   centre: Position,
@@ -30,11 +45,5 @@ export async function nearbyAirports(
   const wrappedLon = lon < 0 ? lon + 360 : lon - 360;
   const box = [...around(lat, latDeg), ...around(lon, lonDeg), ...around(wrappedLon, lonDeg)];
   const rows = await db.all<AirportRow>(NEAREST_IN_BOX, [lat, lat, lon, ...box, limit]);
-  return rows
-    .map((row) => ({
-      airport: toAirport(row),
-      distanceKm: distanceKm(centre, row),
-      bearingDeg: bearingDeg(centre, row),
-    }))
-    .filter((nearby) => nearby.distanceKm <= radiusKm);
+  return withinRadius(centre, rows.map(toAirport), radiusKm);
 }

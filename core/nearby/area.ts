@@ -1,7 +1,7 @@
 // The airports whose weather is asked for on behalf of a place, chosen so that the request does not give the place away.
-import { nearbyAirports } from '../airports/nearby';
+import { nearbyAirports, withinRadius } from '../airports/nearby';
 import type { Airport, NearbyAirport } from '../airports/types';
-import { bearingDeg, distanceKm, type Position } from '../geo/greatCircle';
+import { distanceKm, type Position } from '../geo/greatCircle';
 import type { SqlDatabase } from '../storage/sql';
 
 export const RADII_KM = [50, 100, 200] as const;
@@ -24,12 +24,5 @@ export async function airportsOfArea(db: SqlDatabase, cell: Position): Promise<A
 
 /** Nearest first. */
 export function inRangeOf(centre: Position, airports: readonly Airport[]): NearbyAirport[] {
-  return airports
-    .map((airport) => ({
-      airport,
-      distanceKm: distanceKm(centre, airport),
-      bearingDeg: bearingDeg(centre, airport),
-    }))
-    .filter((nearby) => nearby.distanceKm <= RANGE_KM)
-    .sort((a, b) => a.distanceKm - b.distanceKm);
+  return withinRadius(centre, airports, RANGE_KM).sort((a, b) => a.distanceKm - b.distanceKm);
 }
